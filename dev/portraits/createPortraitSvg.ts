@@ -1,3 +1,4 @@
+import { hashString } from '@daylit/domain/catalog/hashString';
 import { createAvatar, type Style } from '@dicebear/core';
 import * as openPeeps from '@dicebear/open-peeps';
 import {
@@ -57,7 +58,7 @@ function createPortraitStyle(variant: number, paletteIndex?: number): Style<open
           </linearGradient>
           <rect width="${WIDTH}" height="${HEIGHT}" fill="url(#background)"/>
           <circle cx="${sunX}" cy="${sunY}" r="78" fill="#fff" fill-opacity="0.45"/>
-          <g transform="translate(84 150) scale(0.94)">${figure.body}</g>`,
+          <g transform="translate(-4 110) scale(1.15)">${figure.body}</g>`,
       };
     },
   };
@@ -74,7 +75,8 @@ export function createPortraitSvg({
   const { head, skin, hair, hasBeard, hasGlasses } = appearance;
   const headStyles = gender ? HEAD_STYLES[gender] : Object.values(HEAD_STYLES).flat();
   return createAvatar(createPortraitStyle(variant, paletteIndex), {
-    seed,
+    // DiceBear's generator gives similar faces for similar seeds.
+    seed: String(hashString(seed)),
     clip: false,
     head: head ? [head] : headStyles,
     face: [FACES[variant % FACES.length] ?? 'smile'],

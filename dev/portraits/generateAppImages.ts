@@ -38,5 +38,5 @@ async function writePortraits(
 
 void Promise.all([
   writePortraits(WELCOME_PORTRAITS, 600, false),
-  writePortraits(LIKED_YOU_TILES, 180, 7),
+  writePortraits(LIKED_YOU_TILES, 180, 11),
 ]);
