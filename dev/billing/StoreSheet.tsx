@@ -1,0 +1,4 @@
+/** The simulated store's purchase sheet, mounted beside the app. */
+export function StoreSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createViteConfig } from '../launcher/createViteConfig.mts';
+
+export default createViteConfig('console');
