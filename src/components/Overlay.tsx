@@ -1,0 +1,108 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { colors, motion } from '../config/theme';
+import { useIsHostFocused } from '../hooks/useIsHostFocused';
+import { OverlayWindow } from './OverlayWindow';
+import { ToastOutlet } from './ToastOutlet';
+
+type OverlayProps = {
+  visible: boolean;
+  /** Requests closing, on a backdrop press, Android's back button or VoiceOver's escape gesture. */
+  onClose: () => void;
+  /** Accessible name of the dialog. */
+  label: string;
+  transition?: 'zoom' | 'slide';
+  backdropColor?: string;
+  /** Laid out in a container that fills the window and centres them vertically. */
+  children: ReactNode;
+};
+
+/**
+ * The base of every sheet and dialog. Overlays stack in the order in which they open, and each is
+ * hidden while the screen that renders it is unfocused. On iOS it also covers system pickers and
+ * share sheets, so close it when opening one.
+ */
+export function Overlay({ visible, children, ...layerProps }: OverlayProps) {
+  const isOpen = useIsHostFocused() && visible;
+
+  // The exit transition shows the last open content, so callers may clear their data on close.
+  const [retained, setRetained] = useState<{ children: ReactNode } | null>(null);
+  if (isOpen && (!retained || retained.children !== children)) setRetained({ children });
+
+  useEffect(() => {
+    if (isOpen || !retained) return;
+    const timer = setTimeout(() => setRetained(null), motion.fadeMs);
+    return () => clearTimeout(timer);
+  }, [isOpen, retained]);
+
+  if (!retained) return null;
+  return (
+    <OverlayLayer visible={isOpen} {...layerProps}>
+      {retained.children}
+    </OverlayLayer>
+  );
+}
+
+function OverlayLayer({
+  visible,
+  onClose,
+  label,
+  transition = 'zoom',
+  backdropColor = colors.scrim,
+  children,
+}: OverlayProps) {
+  const { height } = useWindowDimensions();
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(
+      visible
+        ? withSpring(1, { ...motion.spring, overshootClamping: true })
+        : withTiming(0, { duration: motion.fadeMs }),
+    );
+  }, [visible, progress]);
+
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const contentStyle = useAnimatedStyle(() =>
+    transition === 'slide'
+      ? { transform: [{ translateY: (1 - progress.get()) * height }] }
+      : {
+          opacity: progress.get(),
+          transform: [{ scale: interpolate(progress.get(), [0, 1], [0.9, 1]) }],
+        },
+  );
+
+  function requestClose() {
+    if (visible) onClose();
+  }
+
+  return (
+    <OverlayWindow label={label} onClose={requestClose}>
+      <Animated.View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={requestClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: backdropColor }, backdropStyle]}
+      />
+      <Animated.View aria-hidden={!visible} style={[styles.content, contentStyle]}>
+        {children}
+      </Animated.View>
+      {/* While closing, an empty layer absorbs repeated presses on the content. */}
+      {visible ? (
+        <ToastOutlet />
+      ) : (
+        <Animated.View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </OverlayWindow>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../config/theme';
+import { AppText } from './AppText';
+import { SliderStepper } from './SliderStepper';
+import { SliderTrack } from './SliderTrack';
+
+type ValueSliderProps = {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  formatValue?: (value: number) => string;
+};
+
+export function ValueSlider({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+  formatValue = String,
+}: ValueSliderProps) {
+  const thumb = { label, value, valueText: formatValue(value), min, max, onChange };
+  return (
+    <View>
+      <View style={styles.header}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <SliderStepper thumb={thumb} step={step} />
+      </View>
+      <SliderTrack scale={{ min, max, step }} thumbs={[thumb]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,32 @@
+import { describe, expect, it } from 'vitest';
+import { findNearestThumbIndex, getValueAtFraction } from './sliderMath';
+
+describe('getValueAtFraction', () => {
+  const scale = { min: 3, max: 101, step: 5 };
+
+  it('rounds to the nearest multiple of the step', () => {
+    expect(getValueAtFraction(0.5, scale)).toBe(50);
+  });
+
+  it('reaches bounds that are not multiples of the step', () => {
+    expect([0, 1].map((fraction) => getValueAtFraction(fraction, scale))).toEqual([3, 101]);
+  });
+
+  it('clamps positions outside the track', () => {
+    expect([-0.4, 1.4].map((fraction) => getValueAtFraction(fraction, scale))).toEqual([3, 101]);
+  });
+});
+
+describe('findNearestThumbIndex', () => {
+  it('picks the only thumb', () => {
+    expect(findNearestThumbIndex([10], 90)).toBe(0);
+  });
+
+  it('picks the nearer of two thumbs', () => {
+    expect([29, 31].map((target) => findNearestThumbIndex([20, 40], target))).toEqual([0, 1]);
+  });
+
+  it('separates coinciding thumbs in the direction of the target', () => {
+    expect([29, 31].map((target) => findNearestThumbIndex([30, 30], target))).toEqual([0, 1]);
+  });
+});
