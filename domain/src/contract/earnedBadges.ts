@@ -1,0 +1,5 @@
+import type { OperationTable, RefusalTable } from './operation';
+
+export const earnedBadgeOperations = {} satisfies OperationTable;
+
+export const earnedBadgeRefusals = {} satisfies RefusalTable;

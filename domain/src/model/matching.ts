@@ -1,0 +1,64 @@
+export const SWIPE_KINDS = ['pass', 'like', 'super'] as const;
+export type SwipeKind = (typeof SWIPE_KINDS)[number];
+
+/** `swipes/{fromId_toId}` */
+export interface Swipe {
+  id: string;
+  fromId: string;
+  toId: string;
+  kind: SwipeKind;
+  createdAt: number;
+  rewound: boolean;
+  /** Set in the batch that creates the match. */
+  matched: boolean;
+  /** `likesResetAt` of the day that this like was charged to; null when no like was charged. */
+  chargedResetAt: number | null;
+}
+
+export interface MessagePreview {
+  id: string;
+  senderId: string;
+  text: string;
+  sentAt: number;
+}
+
+/** `matches/{sorted pair}` */
+export interface Match {
+  id: string;
+  userIds: [string, string];
+  channelId: string;
+  state: 'active' | 'unmatched';
+  /** Members whose Matches list contains this match, and who can read this document. */
+  listedFor: string[];
+  /** Members who have not yet seen the Match modal. */
+  unseenBy: string[];
+  lastMessage: MessagePreview | null;
+  lastActivityAt: number;
+  /** Time of each member's first message, by user id. */
+  firstMessageAt: Record<string, number>;
+  /** Time of each member's first message after the other member's first message, by user id. */
+  firstReplyAt: Record<string, number>;
+  createdAt: number;
+  endedAt: number | null;
+}
+
+/** Document id of a swipe or a block. */
+export function getDirectedPairId(fromId: string, toId: string): string {
+  return `${fromId}_${toId}`;
+}
+
+export function sortUserIds(firstId: string, secondId: string): [string, string] {
+  return firstId < secondId ? [firstId, secondId] : [secondId, firstId];
+}
+
+export function getMatchId(firstId: string, secondId: string): string {
+  return getDirectedPairId(...sortUserIds(firstId, secondId));
+}
+
+export function getPeerId(match: Pick<Match, 'userIds'>, userId: string): string {
+  return match.userIds[0] === userId ? match.userIds[1] : match.userIds[0];
+}
+
+export function isActiveLike(swipe: Swipe | undefined): boolean {
+  return swipe !== undefined && !swipe.rewound && swipe.kind !== 'pass';
+}

@@ -1,0 +1,5 @@
+import type { ContextProvider } from '../core/context';
+
+export function createBillingFunctions(_getContext: ContextProvider) {
+  return {};
+}

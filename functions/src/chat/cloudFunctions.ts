@@ -1,0 +1,5 @@
+import type { ContextProvider } from '../core/context';
+
+export function createChatFunctions(_getContext: ContextProvider) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { JobTable } from '../core/job';
+
+export const moderationJobs = {} satisfies JobTable;
