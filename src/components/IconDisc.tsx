@@ -34,8 +34,10 @@ export function IconDisc({
   const glowColor = tone === 'onLight' ? backgroundColor : getToneColor(tone);
   return (
     <View style={{ width: size, height: size }}>
-      {glow && <Glow color={glowColor} intensity={0.5} spread={size * 0.45} />}
-      <View style={[styles.disc, { backgroundColor }]}>
+      {glow && <Glow color={glowColor} intensity={0.5} spread={size * 0.55} />}
+      <View
+        style={[styles.disc, { backgroundColor }, glow && variant === 'neutral' && styles.opaque]}
+      >
         {variant === 'primary' && <AccentFill />}
         <View>
           <Icon name={icon} size={Math.round(size * 0.4)} tone={tone} />
@@ -53,4 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  // A translucent disc would let the glow wash out the icon.
+  opaque: { borderWidth: 1, borderColor: colors.cardBorder, backgroundColor: colors.elevated },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -86,23 +86,24 @@ function OverlayLayer({
   return (
     <OverlayWindow label={label} onClose={requestClose}>
       <Animated.View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={requestClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: backdropColor }, backdropStyle]}
       />
       <Animated.View aria-hidden={!visible} style={[styles.content, contentStyle]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          style={styles.dismissTarget}
+        />
         {children}
       </Animated.View>
       {/* While closing, an empty layer absorbs repeated presses on the content. */}
-      {visible ? (
-        <ToastOutlet />
-      ) : (
-        <Animated.View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+      {visible ? <ToastOutlet /> : <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </OverlayWindow>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  dismissTarget: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
 });

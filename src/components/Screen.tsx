@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   page: { backgroundColor: colors.page },
   purchase: { backgroundColor: colors.purchasePage },
   glowBounds: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  glowSource: { height: 380, marginTop: -200 },
+  glowSource: { height: 420, marginTop: -200, marginHorizontal: -60 },
   fill: { flex: 1 },
   gutter: { paddingHorizontal: spacing.gutter },
   scrollContent: { flexGrow: 1 },

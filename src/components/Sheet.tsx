@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   content: {
+    flexGrow: 1,
     gap: spacing.md,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
