@@ -1,4 +1,5 @@
 import { hashString } from '@daylit/domain/catalog/hashString';
+import type { Gender } from '@daylit/domain/model/user';
 import { createAvatar, type Style } from '@dicebear/core';
 import * as openPeeps from '@dicebear/open-peeps';
 import {
@@ -8,12 +9,11 @@ import {
   PALETTES,
   SKIN_COLORS,
   type Appearance,
-  type PortraitGender,
 } from './portraitOptions';
 
 export interface PortraitOptions {
   seed: string;
-  gender?: PortraitGender;
+  gender?: Gender;
   /** A non-negative integer. Changes the expression, clothes and background, not the person. */
   variant?: number;
   appearance?: Appearance;

@@ -1,7 +1,7 @@
+import type { Gender } from '@daylit/domain/model/user';
 import type { Options } from '@dicebear/open-peeps';
 
 type HeadStyle = NonNullable<Options['head']>[number];
-export type PortraitGender = 'woman' | 'man' | 'nonBinary';
 
 /** Hex without `#`, as DiceBear expects. */
 export const SKIN_COLORS = {
@@ -31,7 +31,7 @@ export interface Appearance {
 }
 
 // prettier-ignore
-export const HEAD_STYLES: Record<PortraitGender, HeadStyle[]> = {
+export const HEAD_STYLES: Record<Gender, HeadStyle[]> = {
   woman: [
     'bangs', 'bangs2', 'bun', 'bun2', 'buns', 'cornrows2', 'grayBun', 'long', 'longBangs',
     'longCurly', 'medium2', 'medium3', 'mediumBangs', 'mediumBangs2', 'mediumBangs3',
