@@ -6,7 +6,7 @@ import { sub } from 'date-fns/sub';
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { LISBON } from './cities';
-import { backdateContext, callAsMember, captureFreshPhoto } from './memberOperations';
+import { backdateContext, callAsMember, captureFreshPhoto, saveUpload } from './memberOperations';
 
 type ImageFactory = (index: number) => Promise<Buffer>;
 
@@ -95,9 +95,7 @@ export async function createMember(
 
   const uploadIds: string[] = [];
   for (let index = 0; index < uploadCount; index += 1) {
-    const imageBase64 = (await createUploadImage(index)).toString('base64');
-    const { uploadId } = await callAsMember(context, id, 'saveUpload', { imageBase64 });
-    uploadIds.push(uploadId);
+    uploadIds.push(await saveUpload(context, id, await createUploadImage(index)));
   }
   return { id, email, name, photoIds, uploadIds };
 }

@@ -36,3 +36,14 @@ export async function captureFreshPhoto(
   const { photoId } = await callAsMember(context, userId, 'saveFreshPhoto', input);
   return photoId;
 }
+
+/** Returns the new upload's id. */
+export async function saveUpload(
+  context: ServerContext,
+  userId: string,
+  image: Buffer,
+): Promise<string> {
+  const input = { imageBase64: image.toString('base64') };
+  const { uploadId } = await callAsMember(context, userId, 'saveUpload', input);
+  return uploadId;
+}

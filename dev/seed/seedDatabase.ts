@@ -1,0 +1,25 @@
+import type { ServerContext } from '@daylit/functions/core/context';
+import { forEachAsync } from 'es-toolkit';
+import { createIllustratedMember } from './createIllustratedMember';
+import { getAlbumScenes, getHistory, getHomePosition, getPhotoAgesInDays } from './memberTraits';
+import { SEED_CONCURRENCY, SEED_MEMBERS, type SeedMember } from './seedMembers';
+import { seedTestAccounts } from './seedTestAccounts';
+
+export function createSeedMember(context: ServerContext, member: SeedMember): Promise<void> {
+  return createIllustratedMember(context, {
+    ...member,
+    position: getHomePosition(member),
+    timeZone: member.city.timeZone,
+    photoAgesInDays: getPhotoAgesInDays(member),
+    albumScenes: getAlbumScenes(member.identityBadgeIds),
+    history: getHistory(member),
+  });
+}
+
+/** Requires an empty database. */
+export async function seedDatabase(context: ServerContext): Promise<void> {
+  await forEachAsync(SEED_MEMBERS, (member) => createSeedMember(context, member), {
+    concurrency: SEED_CONCURRENCY,
+  });
+  await seedTestAccounts(context);
+}
