@@ -24,6 +24,8 @@ export function getStackPorts(stackName: StackName, offset = 0) {
     logging: firstPort + 10,
     eventarc: firstPort + 11,
     tasks: firstPort + 12,
+    contractDevApi: firstPort + 13,
+    contractSmtp: firstPort + 14,
   };
 }
 

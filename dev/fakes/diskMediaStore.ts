@@ -3,18 +3,13 @@ import type { Clock, MediaFile, MediaStore } from '@daylit/functions/ports';
 import { createHmac } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Stack } from '../launcher/stack';
+import { getLoopbackUrl } from '../stackPorts';
 
 export const MEDIA_URL_PREFIX = '/media/';
 
 const SIGNING_KEY = 'dev-media-signing-key';
 const CONTENT_TYPE_SUFFIX = '.content-type';
-
-interface DiskMediaStoreOptions {
-  directory: string;
-  /** The origin of the HTTP server that passes requests to `readSignedUrl`. */
-  origin: string;
-  clock: Clock;
-}
 
 export interface DiskMediaStore extends MediaStore {
   readSignedUrl(url: URL): Promise<MediaFile | 'forbidden' | 'notFound'>;
@@ -24,8 +19,9 @@ function signLink(pathname: string, expiresAt: number): string {
   return createHmac('sha256', SIGNING_KEY).update(`${expiresAt}:${pathname}`).digest('base64url');
 }
 
-export function createDiskMediaStore(options: DiskMediaStoreOptions): DiskMediaStore {
-  const { directory, origin, clock } = options;
+export function createDiskMediaStore(stack: Stack, clock: Clock): DiskMediaStore {
+  const directory = stack.mediaDirectory;
+  const origin = getLoopbackUrl(stack.ports.devApi);
   // Encoding the slashes keeps every file directly inside `directory`.
   const getFilePath = (mediaPath: string) => path.join(directory, encodeURIComponent(mediaPath));
 

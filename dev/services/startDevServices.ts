@@ -5,7 +5,6 @@ import { createFileClock } from '../fakes/fileClock';
 import { startServices, type StopService } from '../launcher/lifecycle';
 import { assertPortsFree, listenOnLoopback } from '../launcher/network';
 import type { Stack } from '../launcher/stack';
-import { getLoopbackUrl } from '../stackPorts';
 import { createDevApiListener } from './devApiServer';
 import { createInbox } from './inbox';
 import { createPushService } from './pushService';
@@ -15,8 +14,7 @@ export async function startDevServices(stack: Stack): Promise<StopService> {
   const { ports } = stack;
   await assertPortsFree([ports.devApi, ports.smtp]);
   const clock = createFileClock(stack.clockFile);
-  const origin = getLoopbackUrl(ports.devApi);
-  const mediaStore = createDiskMediaStore({ directory: stack.mediaDirectory, origin, clock });
+  const mediaStore = createDiskMediaStore(stack, clock);
   const inbox = createInbox();
   const handlers = {
     ...inbox.handlers,

@@ -1,0 +1,2 @@
+// Without this, Google's client libraries probe the network for a Compute Engine metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';

@@ -1,0 +1,3 @@
+import { getStack } from '../../dev/launcher/stack';
+
+export const testStack = getStack('test');
