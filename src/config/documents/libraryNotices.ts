@@ -37,6 +37,7 @@ export const LIBRARY_NOTICES = {
     },
     { packageNames: ['geofire-common'], copyright: 'Firebase' },
     { packageNames: ['libphonenumber-js'], copyright: '2016 @catamphetamine' },
+    { packageNames: ['ngeohash'], copyright: 'Ning Sun' },
     { packageNames: ['obscenity'], copyright: '2025 Joseph Liu' },
     { packageNames: ['react-error-boundary'], copyright: '2020 Brian Vaughn' },
     { packageNames: ['react-native-geolocation-service'], copyright: '2018 Iftekhar Rifat' },
