@@ -1,3 +1,14 @@
+export const PERKS = [
+  'likedYou',
+  'unlimitedLikes',
+  'rewind',
+  'weeklyBoost',
+  'hardFilters',
+  'incognito',
+  'travel',
+] as const;
+export type Perk = (typeof PERKS)[number];
+
 export const POWER_UPS = ['superLikes', 'boosts', 'extensions', 'recovers', 'games'] as const;
 export type PowerUp = (typeof POWER_UPS)[number];
 

@@ -1,0 +1,3 @@
+export function useHasUnreadMatches(): boolean {
+  return false;
+}

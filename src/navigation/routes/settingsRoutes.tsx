@@ -1,0 +1,29 @@
+import type { DocumentId } from '../../config/documents/documents';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
+import { DocumentScreen } from '../../screens/settings/DocumentScreen';
+import { RootStack } from '../RootStack';
+
+export type SettingsRouteParams = {
+  Settings: undefined;
+  DeleteAccount: undefined;
+  Document: { documentId: DocumentId };
+};
+
+export const settingsRoutes = (
+  <>
+    <RootStack.Screen name="Settings" component={SettingsScreen} />
+  </>
+);
+
+export const deletionRoutes = (
+  <>
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);
+
+export const documentRoutes = (
+  <>
+    <RootStack.Screen name="Document" component={DocumentScreen} />
+  </>
+);

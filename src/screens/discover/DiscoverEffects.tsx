@@ -1,0 +1,3 @@
+export function DiscoverEffects() {
+  return null;
+}

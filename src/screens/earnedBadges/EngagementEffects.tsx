@@ -1,0 +1,3 @@
+export function EngagementEffects() {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function EditProfileScreen() {
+  return <Screen header={<ScreenHeader large title="EditProfile" />}>{null}</Screen>;
+}

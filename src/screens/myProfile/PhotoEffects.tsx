@@ -1,0 +1,3 @@
+export function PhotoEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SafetyEffects() {
+  return null;
+}

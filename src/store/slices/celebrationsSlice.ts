@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const celebrationsSlice = createSlice({
+  name: 'celebrations',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const noticesSlice = createSlice({ name: 'notices', initialState: {}, reducers: {} });

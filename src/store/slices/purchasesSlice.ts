@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const purchasesSlice = createSlice({ name: 'purchases', initialState: {}, reducers: {} });

@@ -1,0 +1,42 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { readLastUserId, writeLastUserId } from '../services/accountStorage';
+import type { AppPorts, Unsubscribe } from '../services/ports';
+import { openAccountSession, type AccountSession } from './accountSession';
+
+/** Keeps one open session that follows the signed-in account. */
+export function watchAccountSession(
+  ports: AppPorts,
+  onChange: (session: AccountSession) => void,
+): Unsubscribe {
+  let session: AccountSession | undefined;
+  let lastTask = Promise.resolve();
+
+  function enqueueTask(task: () => Promise<void>) {
+    lastTask = lastTask
+      .then(task)
+      .catch((error: unknown) => ports.crashReporter.reportError(error));
+  }
+
+  async function switchAccount(userId: string | null) {
+    if (session?.userId === userId) return;
+    await session?.close();
+    session = await openAccountSession(ports, userId);
+    onChange(session);
+    await writeLastUserId(userId);
+  }
+
+  // Firebase Auth waits for the network before it reports a stored session. Opening the last
+  // account first shows its cached screens at once.
+  enqueueTask(async () => {
+    const lastUserId = await readLastUserId();
+    if (lastUserId !== null) await switchAccount(lastUserId);
+  });
+  const unsubscribe = onAuthStateChanged(ports.firebase.auth, (user) => {
+    enqueueTask(() => switchAccount(user?.uid ?? null));
+  });
+
+  return () => {
+    unsubscribe();
+    enqueueTask(async () => session?.close());
+  };
+}
