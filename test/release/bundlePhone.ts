@@ -1,0 +1,3 @@
+import { PLATFORMS, writePhoneBundle } from './phoneBundle';
+
+for (const platform of PLATFORMS) console.log(`Wrote ${writePhoneBundle(platform)}`);

@@ -1,0 +1,3 @@
+import { updateIndexFile } from './queries/indexFile';
+
+updateIndexFile();
