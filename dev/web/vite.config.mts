@@ -23,7 +23,7 @@ export default defineConfig(({ mode }) =>
     },
     server: { warmup: { clientFiles: ['./renderApp.tsx'] } },
     build: {
-      rolldownOptions: { shimMissingExports: true, checks: { pluginTimings: false, eval: false } },
+      rolldownOptions: { shimMissingExports: true, checks: { bundlerTimings: false, eval: false } },
     },
   } satisfies UserConfig),
 );

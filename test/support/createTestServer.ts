@@ -42,7 +42,7 @@ export function createTestServer(portOverrides: Partial<ServerPorts> = {}) {
     await context.firestore.terminate();
     await Promise.all([deleteApp(adminApp), clearProject(testStack, projectId)]);
   });
-  return { ...createServerHelpers(context, { position: LISBON }), ...memoryPorts, projectId };
+  return { ...createServerHelpers(context, LISBON), ...memoryPorts, projectId };
 }
 
 /** Runs after each test file. */

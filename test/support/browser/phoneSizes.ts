@@ -1,0 +1,8 @@
+/** Viewports with the safe-area insets of the iPhones that have them. */
+export const PHONE_SIZES = {
+  '320x568': { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  '390x844': { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  '430x932': { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+};
+
+export type PhoneSize = keyof typeof PHONE_SIZES;
