@@ -6,7 +6,12 @@ import { startOfDay } from 'date-fns/startOfDay';
 // Server only: time zone support in Hermes is unreliable.
 
 export function isTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(new TZDate(0, timeZone).getTime());
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** The calendar date (`YYYY-MM-DD`) of `time` in `timeZone`. */

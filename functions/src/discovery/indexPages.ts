@@ -96,12 +96,30 @@ export function removePageEntry(
   batch.set(getIndexPages(context).doc(pageId), { changes }, { merge: true });
 }
 
-export async function compactPage(context: ServerContext, pageId: string): Promise<void> {
-  await commitOptimistically(context, async (batch) => {
-    const snapshot = await getIndexPages(context).doc(pageId).get();
-    const page = snapshot.data();
-    if (!page) return;
-    const { compactedEntries, changes } = createCompactedPage(page, listPageEntries(page));
-    updateIfUnchanged(batch, snapshot, { compactedEntries, changes });
-  });
+export function compactPage(context: ServerContext, pageId: string): Promise<void> {
+  return commitOptimistically(context, (batch) => writeCompactedPage(context, batch, pageId, {}));
+}
+
+/** Unlike `removePageEntry`, leaves neither the old entry nor the user id in the page. */
+export function purgePageEntry(
+  context: ServerContext,
+  batch: WriteBatch,
+  pageId: string,
+  userId: string,
+): Promise<void> {
+  return writeCompactedPage(context, batch, pageId, { [userId]: REMOVED_ENTRY });
+}
+
+async function writeCompactedPage(
+  context: ServerContext,
+  batch: WriteBatch,
+  pageId: string,
+  extraChanges: IndexPage['changes'],
+): Promise<void> {
+  const snapshot = await getIndexPages(context).doc(pageId).get();
+  const page = snapshot.data();
+  if (!page) return;
+  const entries = listPageEntries({ ...page, changes: { ...page.changes, ...extraChanges } });
+  const { compactedEntries, changes } = createCompactedPage(page, entries);
+  updateIfUnchanged(batch, snapshot, { compactedEntries, changes });
 }

@@ -15,7 +15,13 @@ import { readEarnedBadges } from '../badges/readEarnedBadges';
 import type { ServerContext } from '../core/context';
 import { readDocuments, readQuery } from '../core/documents';
 import { commitOptimistically, writeIfUnchanged } from '../core/optimisticCommit';
-import { allocatePageSlot, releasePageSlot, removePageEntry, writePageEntry } from './indexPages';
+import {
+  allocatePageSlot,
+  purgePageEntry,
+  releasePageSlot,
+  removePageEntry,
+  writePageEntry,
+} from './indexPages';
 
 /**
  * Derives a member's card and index entries from the source collections. Call it after every
@@ -51,7 +57,8 @@ function writeMemberIndex(
     const vacatedPageIds = difference(previous?.pageIds ?? [], pageIds);
     for (const pageId of vacatedPageIds) releasePageSlot(context, batch, pageId);
     for (const pageId of union(vacatedPageIds, difference(suspectPageIds, pageIds))) {
-      removePageEntry(context, batch, pageId, userId);
+      if (content) removePageEntry(context, batch, pageId, userId);
+      else await purgePageEntry(context, batch, pageId, userId);
     }
 
     if (content) {
