@@ -5,7 +5,7 @@ import { getAlbumScenes, getHistory, getHomePosition, getPhotoAgesInDays } from 
 import { SEED_CONCURRENCY, SEED_MEMBERS, type SeedMember } from './seedMembers';
 import { seedTestAccounts } from './seedTestAccounts';
 
-export function createSeedMember(context: ServerContext, member: SeedMember): Promise<void> {
+function createSeedMember(context: ServerContext, member: SeedMember): Promise<void> {
   return createIllustratedMember(context, {
     ...member,
     position: getHomePosition(member),
