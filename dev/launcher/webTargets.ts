@@ -27,7 +27,7 @@ function spawnVite(stack: Stack, target: WebTarget, command: 'dev' | 'build' | '
   const configFile = path.join(WEB_TARGETS[target].entryDirectory, 'vite.config.mts');
   return spawn('node_modules/.bin/vite', [command, '--config', configFile], {
     cwd: ROOT_DIRECTORY,
-    env: getChildEnvironment(stack),
+    env: { ...getChildEnvironment(stack), VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     stdio: ['ignore', process.stderr, process.stderr],
   });
 }

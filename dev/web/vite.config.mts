@@ -23,7 +23,14 @@ export default defineConfig(({ mode }) =>
     },
     server: { warmup: { clientFiles: ['./renderApp.tsx'] } },
     build: {
-      rolldownOptions: { shimMissingExports: true, checks: { bundlerTimings: false, eval: false } },
+      rolldownOptions: {
+        shimMissingExports: true,
+        checks: { bundlerTimings: false, eval: false },
+        // Expo's sources produce warnings that nothing in this repository can fix.
+        onLog(level, log, handleLog) {
+          if (!log.message.includes('node_modules/expo')) handleLog(level, log);
+        },
+      },
     },
   } satisfies UserConfig),
 );
