@@ -14,6 +14,8 @@ export interface FreshPhoto extends StoredImage {
   expiresAt: number;
   extended: boolean;
   recovered: boolean;
+  /** When the next expiry reminder is due; null once the final one has been sent. */
+  remindAt: number | null;
   state: 'live' | 'expired' | 'removed';
   order: number;
 }
