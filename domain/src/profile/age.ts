@@ -10,3 +10,11 @@ export function calculateAge(birthDate: string, currentDate: string): number {
 export function getMemberAge(birthDate: string, utcDate: string): number {
   return Math.max(PROFILE_LIMITS.minAge, calculateAge(birthDate, utcDate));
 }
+
+/** Why a person born on `birthDate` cannot join on `currentDate`, or null if they can. */
+export function findBirthDateRefusal(birthDate: string, currentDate: string) {
+  if (birthDate > currentDate) return 'birthDateInFuture';
+  const age = calculateAge(birthDate, currentDate);
+  if (age > PROFILE_LIMITS.maxPlausibleAge) return 'birthDateTooEarly';
+  return age < PROFILE_LIMITS.minAge ? 'underage' : null;
+}

@@ -1,26 +1,28 @@
 import { createBalance } from '@daylit/domain/discovery/swipeCharge';
-import { snapPosition } from '@daylit/domain/geo/position';
-import { PROFILE_LIMITS } from '@daylit/domain/limits/profile';
 import { getLocalDate, isTimeZone } from '@daylit/domain/localDate';
-import { calculateAge } from '@daylit/domain/profile/age';
+import { findBirthDateRefusal } from '@daylit/domain/profile/age';
 import { Refusal } from '@daylit/domain/refusal';
 import { pick } from 'es-toolkit';
 import type { AccountContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { commitOptimistically } from '../core/optimisticCommit';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
+import { requireVerifiedAccount } from '../signIn/authAccounts';
+import { resolveLocation } from './location';
 
+/** An existing profile is left unchanged, which keeps its birth date fixed. */
 export async function createProfile(context: AccountContext, input: ParsedInput<'createProfile'>) {
   const { collections, userId, now } = context;
   const timeZone = isTimeZone(input.timeZone) ? input.timeZone : 'UTC';
   const localDate = getLocalDate(now, timeZone);
-  if (calculateAge(input.birthDate, localDate) < PROFILE_LIMITS.minAge) {
-    throw new Refusal('underage');
-  }
+  const birthDateRefusal = findBirthDateRefusal(input.birthDate, localDate);
+  if (birthDateRefusal) throw new Refusal(birthDateRefusal);
+  const locationFields = await resolveLocation(input.location);
 
   await commitOptimistically(context, async (batch) => {
     const userRef = collections.users.doc(userId);
     if ((await userRef.get()).exists) return;
+    await requireVerifiedAccount(context, userId);
     batch.create(userRef, {
       id: userId,
       ...pick(input, ['name', 'bio', 'birthDate', 'gender', 'seeking', 'identityBadgeIds']),
@@ -32,10 +34,8 @@ export async function createProfile(context: AccountContext, input: ParsedInput<
         superLike: true,
         photoReminder: true,
       },
-      location: snapPosition(input.location.lat, input.location.lng),
-      locationSource: input.location.source,
-      cityName: '',
-      manualCitySetAt: null,
+      ...locationFields,
+      manualCitySetAt: input.location.source === 'city' ? now : null,
       travelLocation: null,
       travelCityName: null,
       incognito: false,

@@ -1,0 +1,16 @@
+import { getActivityChanges } from '@daylit/domain/profile/activity';
+import type { MemberContext } from '../core/context';
+import type { ParsedInput } from '../core/handlerTypes';
+import { syncMemberIndex } from '../discovery/syncMemberIndex';
+
+/** Records that the member opened the app. Most calls write nothing. */
+export async function openSession(
+  context: MemberContext,
+  { timeZone }: ParsedInput<'openSession'>,
+) {
+  const { collections, user, userId, now } = context;
+  const changes = getActivityChanges(user, timeZone, now);
+  if (Object.keys(changes).length > 0) await collections.users.doc(userId).update(changes);
+  if (changes.lastActiveAt !== undefined) await syncMemberIndex(context, userId);
+  return {};
+}
