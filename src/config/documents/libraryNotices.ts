@@ -39,6 +39,7 @@ export const LIBRARY_NOTICES = {
     { packageNames: ['libphonenumber-js'], copyright: '2016 @catamphetamine' },
     { packageNames: ['ngeohash'], copyright: 'Ning Sun' },
     { packageNames: ['obscenity'], copyright: '2025 Joseph Liu' },
+    { packageNames: ['prop-types'], copyright: '2013-present Facebook, Inc.' },
     { packageNames: ['react-error-boundary'], copyright: '2020 Brian Vaughn' },
     { packageNames: ['react-native-geolocation-service'], copyright: '2018 Iftekhar Rifat' },
     {
