@@ -42,11 +42,12 @@ export function getPhotoAgesInDays(member: SeedMember): number[] {
     getTraitValue(member, 'newestPhoto', 0, 14),
     getTraitValue(member, 'middlePhoto', 15, 45),
     getTraitValue(member, 'oldestPhoto', 46, 80),
-  ].slice(0, getTraitValue(member, 'photoCount', 1, 3));
+  ].slice(0, Math.max(1, getTraitValue(member, 'photoCount', 0, 3)));
 }
 
-export function getAlbumScenes(badgeIds: IdentityBadgeId[]): SceneId[] {
-  return uniq(badgeIds.flatMap((id) => SCENE_BY_BADGE[id] ?? []));
+export function getAlbumScenes(member: SeedMember): SceneId[] {
+  const scenes = uniq(member.identityBadgeIds.flatMap((id) => SCENE_BY_BADGE[id] ?? []));
+  return scenes.slice(0, getTraitValue(member, 'uploadCount', 0, 2));
 }
 
 export function getHistory(member: SeedMember): MemberHistory {

@@ -11,7 +11,7 @@ function createSeedMember(context: ServerContext, member: SeedMember): Promise<v
     position: getHomePosition(member),
     timeZone: member.city.timeZone,
     photoAgesInDays: getPhotoAgesInDays(member),
-    albumScenes: getAlbumScenes(member.identityBadgeIds),
+    albumScenes: getAlbumScenes(member),
     history: getHistory(member),
   });
 }

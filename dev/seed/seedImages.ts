@@ -3,11 +3,13 @@ import sharp from 'sharp';
 import { createPortraitSvg, type PortraitOptions } from '../portraits/createPortraitSvg';
 import { createSceneSvg, type SceneId } from '../portraits/createSceneSvg';
 
-/** Renders a 900x1200 SVG at 675x900; the default density is 72. */
-const SVG_DENSITY = 54;
+/** Renders a 900x1200 SVG at 600x800; the default density is 72. */
+const SVG_DENSITY = 48;
 
 function renderJpeg(svg: string): Promise<Buffer> {
-  return sharp(Buffer.from(svg), { density: SVG_DENSITY }).jpeg({ quality: 92 }).toBuffer();
+  return sharp(Buffer.from(svg), { density: SVG_DENSITY })
+    .jpeg({ quality: 92, optimizeCoding: false })
+    .toBuffer();
 }
 
 /** A persona has a beard or glasses only where its `appearance` says so. */

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@daylit/domain/time';
 import type { ServerContext } from '@daylit/functions/core/context';
 import { syncMemberIndex } from '@daylit/functions/discovery/syncMemberIndex';
+import { runJob } from '@daylit/functions/jobs';
 import { createIllustratedMember } from './createIllustratedMember';
 import { seedMatch, seedLike } from './seedRelationships';
 import { MATCHES, MAYA, PENDING_LIKES, SAM } from './testAccountData';
@@ -18,7 +19,7 @@ async function startSubscription(context: ServerContext, userId: string): Promis
   await context.collections.entitlements.doc(userId).set({
     userId,
     subscribed: true,
-    productId: 'plus_yearly',
+    productId: 'daylit.plus.yearly',
     startedAt: now,
     expiresAt: now + 365 * DAY_MS,
     willRenew: true,
@@ -34,6 +35,7 @@ export async function seedTestAccounts(context: ServerContext): Promise<void> {
     createIllustratedMember(context, MAYA),
     createModerator(context),
   ]);
+  await runJob(context, 'expirePhotos');
   await context.collections.balances.doc(SAM.id).update({ extensions: 1, recovers: 1, boosts: 1 });
   await startSubscription(context, MAYA.id);
   for (const match of MATCHES) await seedMatch(context, match);
