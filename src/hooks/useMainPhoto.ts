@@ -1,12 +1,7 @@
-import { isPhotoLive } from '@daylit/domain/photos/photoLife';
-import { useMemo } from 'react';
-import { useAccountDocument } from './useAccount';
-import { useServerTime } from './useServerTime';
+import { useOwnPhotos, type OwnPhoto } from './photos/useOwnImages';
 
 /** The member's first live photo: null when they have none, undefined while loading. */
-export function useMainPhoto() {
-  const photos = useAccountDocument('freshPhotos');
-  const now = useServerTime();
-  const photo = photos && (photos.find((candidate) => isPhotoLive(candidate, now)) ?? null);
-  return useMemo(() => photo && { ...photo, kind: 'freshPhoto' as const }, [photo]);
+export function useMainPhoto(): OwnPhoto | null | undefined {
+  const { livePhotos, isLoading } = useOwnPhotos();
+  return isLoading ? undefined : (livePhotos[0] ?? null);
 }

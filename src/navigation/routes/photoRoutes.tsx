@@ -1,12 +1,14 @@
 import { CameraScreen } from '../../screens/camera/CameraScreen';
 import { EditProfileScreen } from '../../screens/myProfile/EditProfileScreen';
 import { AlbumScreen } from '../../screens/album/AlbumScreen';
+import { AlbumViewerScreen } from '../../screens/album/AlbumViewerScreen';
 import { RootStack } from '../RootStack';
 
 export type PhotoRouteParams = {
   Camera: undefined;
   EditProfile: undefined;
   Album: { userId: string; name: string };
+  AlbumViewer: { userId: string; initialIndex: number };
 };
 
 export const cameraRoutes = (
@@ -19,5 +21,10 @@ export const photoRoutes = (
   <>
     <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
     <RootStack.Screen name="Album" component={AlbumScreen} />
+    <RootStack.Screen
+      name="AlbumViewer"
+      component={AlbumViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
   </>
 );
