@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { colors, motion } from '../config/theme';
 import { useIsHostFocused } from '../hooks/useIsHostFocused';
+import { useOverlayStack } from '../hooks/useOverlayStack';
 import { OverlayWindow } from './OverlayWindow';
-import { ToastOutlet } from './ToastOutlet';
 
 type OverlayProps = {
   visible: boolean;
@@ -59,6 +59,7 @@ function OverlayLayer({
   children,
 }: OverlayProps) {
   const { height } = useWindowDimensions();
+  const { isCovered, toast } = useOverlayStack(visible);
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -84,7 +85,7 @@ function OverlayLayer({
   }
 
   return (
-    <OverlayWindow label={label} onClose={requestClose}>
+    <OverlayWindow isCovered={isCovered} label={label} onClose={requestClose}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: backdropColor }, backdropStyle]}
       />
@@ -98,7 +99,7 @@ function OverlayLayer({
         {children}
       </Animated.View>
       {/* While closing, an empty layer absorbs repeated presses on the content. */}
-      {visible ? <ToastOutlet /> : <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {visible ? toast : <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </OverlayWindow>
   );
 }

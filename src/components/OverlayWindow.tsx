@@ -3,7 +3,13 @@ import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
-type OverlayWindowProps = { label: string; onClose: () => void; children: ReactNode };
+type OverlayWindowProps = {
+  label: string;
+  /** Hides the window from screen readers while a later overlay covers it. */
+  isCovered: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 /**
  * Draws `children` above the app and above earlier windows, without leaving the React tree.
@@ -12,7 +18,7 @@ type OverlayWindowProps = { label: string; onClose: () => void; children: ReactN
  * is shown or being dismissed. `FullWindowOverlay` is a plain subview of the window, so any number
  * can stack. Android's dialogs stack already and receive the back button.
  */
-export function OverlayWindow({ label, onClose, children }: OverlayWindowProps) {
+export function OverlayWindow({ label, isCovered, onClose, children }: OverlayWindowProps) {
   // A keyboard that belongs to the covered content would hide the overlay.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -21,8 +27,14 @@ export function OverlayWindow({ label, onClose, children }: OverlayWindowProps) 
   const content = <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>;
   if (Platform.OS === 'ios') {
     return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-        <View role="dialog" aria-label={label} onAccessibilityEscape={onClose} style={styles.fill}>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isCovered}>
+        <View
+          role="dialog"
+          aria-hidden={isCovered}
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={styles.fill}
+        >
           {content}
         </View>
       </FullWindowOverlay>
@@ -33,6 +45,7 @@ export function OverlayWindow({ label, onClose, children }: OverlayWindowProps) 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      aria-hidden={isCovered}
       aria-label={label}
       onRequestClose={() => onClose()}
     >

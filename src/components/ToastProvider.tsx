@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { motion } from '../config/theme';
+import { OverlayStackContext } from '../hooks/useOverlayStack';
 import { ToastContext, type ToastTone } from '../hooks/useToast';
 import { Toast, type ToastProps } from './Toast';
-import { ToastOutletContext } from './ToastOutlet';
 
 const READING_MS_PER_CHARACTER = 70;
 
@@ -12,7 +12,7 @@ type ToastProviderProps = { children: ReactNode };
 /** Mount it inside `SafeAreaProvider` and outside `ConfirmProvider` and every overlay. */
 export function ToastProvider({ children }: ToastProviderProps) {
   const [toast, setToast] = useState<ToastProps | null>(null);
-  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
 
   const showToast = useCallback((text: string, tone: ToastTone = 'info') => {
     setToast({ text, tone, visible: true });
@@ -28,21 +28,21 @@ export function ToastProvider({ children }: ToastProviderProps) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const registerOutlet = useCallback((outletId: string) => {
-    setOutletIds((ids) => [...ids, outletId]);
-    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  const pushOverlay = useCallback((overlayId: string) => {
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, []);
 
-  const activeOutletId = outletIds.at(-1);
-  const outletState = useMemo(
-    () => ({ toast, activeOutletId, registerOutlet }),
-    [toast, activeOutletId, registerOutlet],
+  const topOverlayId = overlayIds.at(-1);
+  const overlayStack = useMemo(
+    () => ({ topOverlayId, pushOverlay, toast: toast && <Toast {...toast} /> }),
+    [topOverlayId, pushOverlay, toast],
   );
 
   return (
     <ToastContext value={showToast}>
-      <ToastOutletContext value={outletState}>{children}</ToastOutletContext>
-      {toast && activeOutletId === undefined && <Toast {...toast} />}
+      <OverlayStackContext value={overlayStack}>{children}</OverlayStackContext>
+      {topOverlayId === undefined && overlayStack.toast}
     </ToastContext>
   );
 }
