@@ -1,3 +1,5 @@
+import type { VerifiedStoreEvent } from '../storeEvents';
+
 export const PERKS = [
   'likedYou',
   'unlimitedLikes',
@@ -21,6 +23,8 @@ export interface Balance extends Record<PowerUp, number> {
   likesResetAt: number;
   /** The time zone in which `likesResetAt` is midnight. */
   resetTimeZone: string;
+  /** Operation id of the latest swipe charged to this balance. */
+  lastSwipeOperationId?: string;
 }
 
 /** `entitlements/{userId}`; absent until the first subscription. */
@@ -32,6 +36,8 @@ export interface Entitlement {
   productId: string;
   startedAt: number;
   willRenew: boolean;
+  /** Incremented by every store event, so that a concurrent event fails its precondition. */
+  revision?: number;
 }
 
 /** `boosts/{id}` */
@@ -40,4 +46,17 @@ export interface Boost {
   userId: string;
   startsAt: number;
   endsAt: number;
+}
+
+/** A verified event without its user id, and with a hash in place of its transaction id. */
+export type LedgerEvent = Omit<VerifiedStoreEvent, 'userId' | 'originalTransactionId'>;
+
+/** `purchaseLedger/{hash of originalTransactionId}`: one subscription or pack; server only. */
+export interface LedgerEntry {
+  /** Null once the owner has deleted their account. */
+  userId: string | null;
+  benefit: 'plus' | PowerUp;
+  events: LedgerEvent[];
+  /** When a pack's credits were added to a balance; null before that, and for a subscription. */
+  creditedAt: number | null;
 }

@@ -1,3 +1,20 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const purchasesSlice = createSlice({ name: 'purchases', initialState: {}, reducers: {} });
+interface PurchasesState {
+  /** The latest boost whose result the member has dismissed. */
+  acknowledgedBoostId: string | null;
+}
+
+const initialState: PurchasesState = { acknowledgedBoostId: null };
+
+export const purchasesSlice = createSlice({
+  name: 'purchases',
+  initialState,
+  reducers: {
+    boostResultAcknowledged(state, action: PayloadAction<string>) {
+      state.acknowledgedBoostId = action.payload;
+    },
+  },
+});
+
+export const { boostResultAcknowledged } = purchasesSlice.actions;

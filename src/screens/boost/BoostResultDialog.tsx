@@ -1,0 +1,38 @@
+import { AlertDialog } from '../../components/AlertDialog';
+import { useBoostResult } from '../../hooks/plus/useBoost';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+
+export function BoostResultDialog() {
+  const navigation = useRootNavigation();
+  const { likeCount, acknowledgeResult } = useBoostResult();
+
+  function openLikedYou() {
+    acknowledgeResult();
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Matches', params: { section: 'likedYou' } },
+      { pop: true },
+    );
+  }
+
+  const closeAction = { label: 'Done', onPress: acknowledgeResult };
+  return (
+    <AlertDialog
+      visible={likeCount !== null}
+      onClose={acknowledgeResult}
+      icon="bolt"
+      tone="boost"
+      title="Your boost has finished"
+      message={
+        likeCount
+          ? `You got ${likeCount === 1 ? '1 like' : `${likeCount} likes`} while it ran.`
+          : 'No new likes came in while it ran.'
+      }
+      actions={
+        likeCount
+          ? [{ label: 'Open Liked you', onPress: openLikedYou }, closeAction]
+          : [closeAction]
+      }
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { spacing } from '../../config/theme';
+import { useLikers } from '../../hooks/plus/useLikers';
+import { BoostSheet } from '../boost/BoostSheet';
+import { LikerTile } from './LikerTile';
+
+const COLUMN_COUNT = 2;
+
+type LikerGridProps = { contentStyle: StyleProp<ViewStyle> };
+
+export function LikerGrid({ contentStyle }: LikerGridProps) {
+  const { cards, refusal, hasNextPage, isFetching, loadNextPage, reloadPages } = useLikers();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isBoostSheetOpen, setIsBoostSheetOpen] = useState(false);
+  const cardCount = cards?.length ?? 0;
+  const retryLoading = () => void reloadPages();
+
+  function refreshGrid() {
+    setIsRefreshing(true);
+    void reloadPages().finally(() => setIsRefreshing(false));
+  }
+
+  function renderEmptyState() {
+    if (refusal) {
+      return (
+        <ErrorState message={describeRefusal(refusal)} onRetry={retryLoading} busy={isFetching} />
+      );
+    }
+    if (!cards || hasNextPage) return <LoadingState />;
+    return (
+      <EmptyState
+        icon="heart"
+        title="No new likes yet"
+        text="When someone likes you, they show up here first. A boost helps more people find you."
+        actions={[{ label: 'Try a boost', icon: 'bolt', onPress: () => setIsBoostSheetOpen(true) }]}
+      />
+    );
+  }
+
+  function renderFooter() {
+    if (!refusal) return hasNextPage ? <LoadingState /> : null;
+    const action = { label: 'Try again', onPress: retryLoading, busy: isFetching };
+    return <Banner tone="error" text={describeRefusal(refusal)} action={action} />;
+  }
+
+  return (
+    <>
+      <FlatList
+        data={cards}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(card) => card.id}
+        renderItem={({ item, index }) => (
+          <>
+            <LikerTile card={item} />
+            {index === cardCount - 1 && cardCount % COLUMN_COUNT > 0 && (
+              <View style={styles.emptyCell} />
+            )}
+          </>
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={cardCount > 0 ? renderFooter() : null}
+        onEndReached={loadNextPage}
+        refreshing={isRefreshing}
+        onRefresh={refreshGrid}
+        indicatorStyle="white"
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={contentStyle}
+      />
+      <BoostSheet visible={isBoostSheetOpen} onClose={() => setIsBoostSheetOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm },
+  emptyCell: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { MemberCard } from '@daylit/domain/contract/cards';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Photo } from '../../components/Photo';
+import { PhotoPill } from '../../components/PhotoPill';
+import { Touchable } from '../../components/Touchable';
+import { colors, gradients, radii, spacing } from '../../config/theme';
+import { usePorts } from '../../hooks/usePorts';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+
+type LikerTileProps = { card: MemberCard };
+
+export function LikerTile({ card }: LikerTileProps) {
+  const navigation = useRootNavigation();
+  const { GradientView } = usePorts();
+  const [photo] = card.photos;
+  const whereabouts = card.isVisiting ? 'Visiting' : `${card.distanceKm} km away`;
+
+  return (
+    <View style={styles.tile}>
+      <Touchable
+        label={`${card.name}, ${card.age}, ${whereabouts}${card.superLikedYou ? ', super liked you' : ''}`}
+        onPress={() => navigation.navigate('ProfileView', { userId: card.id, card })}
+        style={styles.photo}
+      >
+        {photo && <Photo image={photo} style={StyleSheet.absoluteFill} />}
+        <View style={styles.pills}>
+          {card.superLikedYou && (
+            <PhotoPill size="small" icon="star" iconTone="superLike" label="Super like" />
+          )}
+        </View>
+        <GradientView direction="vertical" colors={gradients.photoScrim} style={styles.caption}>
+          <View style={styles.nameRow}>
+            <AppText variant="button" numberOfLines={1} style={styles.name}>
+              {card.name}
+            </AppText>
+            <AppText>{card.age}</AppText>
+          </View>
+          <AppText variant="caption" numberOfLines={1}>
+            {whereabouts}
+          </AppText>
+        </GradientView>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+  photo: { aspectRatio: 0.8, justifyContent: 'space-between' },
+  pills: { gap: spacing.xs, padding: spacing.sm },
+  caption: { paddingTop: spacing.xxl, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
+  nameRow: { flexDirection: 'row', gap: 6 },
+  name: { flexShrink: 1 },
+});
