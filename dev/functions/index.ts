@@ -4,11 +4,9 @@ import { onCall } from 'firebase-functions/https';
 import { dispatchRpc, type RpcRequest } from '../services/rpc';
 import { createDevTools } from './createDevTools';
 import { getRuntimeContext, runtimeStack } from './runtimeContext';
-import { seedTriggers } from './seedTriggers';
 
 export = {
   ...createServer(getRuntimeContext),
-  ...(runtimeStack.name === 'dev' && seedTriggers),
   devTools: onCall<RpcRequest>({ timeoutSeconds: 540 }, ({ data }) =>
     dispatchRpc(createDevTools(getRuntimeContext(), runtimeStack), data),
   ),

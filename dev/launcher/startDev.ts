@@ -16,6 +16,7 @@ import { runProgram, waitForSignal } from './lifecycle';
 import { assertPortsFree, forwardPort } from './network';
 import { assertEmulatorPrerequisites } from './prerequisites';
 import { getStack, ROOT_DIRECTORY } from './stack';
+import { startSeedReactions } from './startSeedReactions';
 import { serveSources } from './webTargets';
 
 const JOB_INTERVAL_MS = 5 * MINUTE_MS;
@@ -28,6 +29,16 @@ const seedMarkerFile = path.join(stack.dataDirectory, 'seeded');
 function scheduleJobs() {
   const callDevTools = createRpcClient<DevTools>(getFunctionUrl(ports, 'devTools'));
   setInterval(() => void callDevTools('runAllJobs').catch(console.error), JOB_INTERVAL_MS);
+}
+
+/** A preflight request starts a function's process, which spares the first call its cold start. */
+async function warmUpFunctions() {
+  for (const name of ['devTools', 'signIn', 'api', 'photos']) {
+    await fetch(getFunctionUrl(ports, name), {
+      method: 'OPTIONS',
+      headers: { Origin: getPageUrl(ports.app) },
+    });
+  }
 }
 
 function printAddresses() {
@@ -62,12 +73,15 @@ runProgram(async (group) => {
     forwardPort(ports.secondApp, ports.app),
   );
 
+  const context = createDevContext(createAdminApp(ports), stack);
   if (needsSeed) {
     console.log('Seeding the database…');
-    await seedDatabase(createDevContext(createAdminApp(ports), stack));
+    await seedDatabase(context);
     await writeFile(seedMarkerFile, '');
   }
+  startSeedReactions(context);
   scheduleJobs();
   printAddresses();
+  await warmUpFunctions();
   await waitForSignal();
 });

@@ -139,6 +139,7 @@
 
   select {
     width: 170px;
+    border-right: 10px solid transparent;
   }
 
   input[type='checkbox'] {

@@ -3,10 +3,23 @@ import { expect, test, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { SCREENS_DIRECTORY, SCREENSHOT_ANNOTATION } from './contactSheetReporter';
+import { hasPendingRequests } from './pendingRequests';
 
 const FRAME_INTERVAL_MS = 150;
 /** A looping animation never settles, so the comparison of frames is bounded. */
 const MAX_FRAME_COUNT = 8;
+const NETWORK_IDLE_MS = 300;
+/** Bounded, because a test may hold a request open to capture a loading state. */
+const NETWORK_TIMEOUT_MS = 15_000;
+
+async function waitForNetworkIdle(page: Page) {
+  const deadline = Date.now() + NETWORK_TIMEOUT_MS;
+  let idleAt = Date.now() + NETWORK_IDLE_MS;
+  while (Date.now() < Math.min(idleAt, deadline)) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    if (hasPendingRequests(page)) idleAt = Date.now() + NETWORK_IDLE_MS;
+  }
+}
 
 async function takeSettledScreenshot(page: Page) {
   let previousFrame: Buffer = Buffer.alloc(0);
@@ -41,9 +54,10 @@ async function findSevereViolations(page: Page) {
 }
 
 /** Saves screens/<size>/<name>.png and fails the test on serious or critical axe violations. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, { waitsForNetwork = true } = {}) {
   const { project, annotations } = test.info();
   const file = path.join(SCREENS_DIRECTORY, project.name.replace('screens-', ''), `${name}.png`);
+  if (waitsForNetwork) await waitForNetworkIdle(page);
   await waitForImages(page);
   await mkdir(path.dirname(file), { recursive: true });
   await writeFile(file, await takeSettledScreenshot(page));

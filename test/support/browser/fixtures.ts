@@ -16,6 +16,7 @@ import { createIpAddress } from '../createIpAddress';
 import { testStack } from '../testStack';
 import { createStackServer } from './createStackServer';
 import { createErrorMonitor } from './errorMonitor';
+import { trackPendingRequests } from './pendingRequests';
 import { PHONE_SIZES, type PhoneSize } from './phoneSizes';
 
 const APP_URL = getPageUrl(testStack.ports.app);
@@ -82,6 +83,7 @@ export const test = base.extend<TestFixtures & FixtureOptions, { serverContext: 
       contexts.push(context);
       await errorMonitor.watchContext(context);
       await assignClientAddress(context);
+      context.on('page', trackPendingRequests);
       return context.newPage();
     });
     expect.soft(errorMonitor.listUndeclaredErrors(), 'undeclared browser errors').toEqual([]);
