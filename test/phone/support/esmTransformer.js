@@ -1,0 +1,4 @@
+const { transformSync } = require('esbuild');
+
+// Much faster than Babel for packages that need only their ES modules converted.
+module.exports = { process: (source) => ({ code: transformSync(source, { format: 'cjs' }).code }) };
