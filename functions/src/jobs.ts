@@ -1,6 +1,5 @@
 import type { ServerContext } from './core/context';
 import { earnedBadgeJobs } from './badges/jobs';
-import { billingJobs } from './billing/jobs';
 import { chatJobs } from './chat/jobs';
 import { discoveryJobs } from './discovery/jobs';
 import { moderationJobs } from './moderation/jobs';
@@ -13,7 +12,6 @@ const JOB_TIME_BUDGET_MS = (JOB_TIMEOUT_SECONDS - 60) * 1000;
 
 export const JOBS = {
   ...earnedBadgeJobs,
-  ...billingJobs,
   ...chatJobs,
   ...discoveryJobs,
   ...moderationJobs,

@@ -73,7 +73,12 @@ async function writeSwipe(context: MemberContext, batch: WriteBatch, { toId, kin
     chargedResetAt: charge.chargedResetAt,
   };
   writeIfUnchanged(batch, pair.ownSwipe, swipe);
-  if (!isEqual(charge.balance, storedBalance)) updateIfUnchanged(batch, balance, charge.balance);
+  if (!isEqual(charge.balance, storedBalance)) {
+    updateIfUnchanged(batch, balance, {
+      ...charge.balance,
+      lastSwipeOperationId: context.operationId,
+    });
+  }
   await appendSwipedId(context, batch, pair.seenList, toId);
   if (kind !== 'pass') await addLiker(context, batch, swipe);
   return {};

@@ -29,10 +29,14 @@ export const outboxSlice = createSlice({
     outboxItemDelivered(state, action: PayloadAction<DeliveredOutboxItem>) {
       removeItem(state, action.payload.id);
     },
+    outboxItemCanceled(state, action: PayloadAction<{ id: string }>) {
+      removeItem(state, action.payload.id);
+    },
     outboxItemRefused(state, action: PayloadAction<OutboxItem & { refusal: RefusalData }>) {
       removeItem(state, action.payload.id);
     },
   },
 });
 
-export const { outboxItemQueued, outboxItemDelivered, outboxItemRefused } = outboxSlice.actions;
+export const { outboxItemQueued, outboxItemDelivered, outboxItemCanceled, outboxItemRefused } =
+  outboxSlice.actions;

@@ -1,3 +1,0 @@
-import type { JobTable } from '../core/job';
-
-export const billingJobs = {} satisfies JobTable;
