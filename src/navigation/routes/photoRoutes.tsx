@@ -1,12 +1,12 @@
 import { CameraScreen } from '../../screens/camera/CameraScreen';
-import { EditProfileScreen } from '../../screens/myProfile/EditProfileScreen';
+import { EditProfileScreen, type EditProfileTab } from '../../screens/myProfile/EditProfileScreen';
 import { AlbumScreen } from '../../screens/album/AlbumScreen';
 import { AlbumViewerScreen } from '../../screens/album/AlbumViewerScreen';
 import { RootStack } from '../RootStack';
 
 export type PhotoRouteParams = {
   Camera: undefined;
-  EditProfile: undefined;
+  EditProfile: { tab: EditProfileTab } | undefined;
   Album: { userId: string; name: string };
   AlbumViewer: { userId: string; initialIndex: number };
 };

@@ -1,3 +1,6 @@
+import { useImageEditRefusalToast } from '../../hooks/photos/useImageEditRefusalToast';
+
 export function PhotoEffects() {
+  useImageEditRefusalToast();
   return null;
 }
