@@ -3,10 +3,12 @@ import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { seedSubscription } from '../billing/seedSubscription';
 import { createAdminApp } from '../createAdminApp';
 import { createDevContext } from '../functions/createDevContext';
 import type { DevTools } from '../functions/createDevTools';
 import { seedDatabase } from '../seed/seedDatabase';
+import { MAYA } from '../seed/testAccountData';
 import { createRpcClient } from '../services/rpc';
 import { startDevServices } from '../services/startDevServices';
 import { getFunctionUrl, getPageUrl } from '../stackPorts';
@@ -77,6 +79,7 @@ runProgram(async (group) => {
   if (needsSeed) {
     console.log('Seeding the database…');
     await seedDatabase(context);
+    await seedSubscription(context, ports, MAYA.id);
     await writeFile(seedMarkerFile, '');
   }
   startSeedReactions(context);

@@ -5,6 +5,7 @@ import { StoreSheet } from '../billing/StoreSheet';
 import { firebase } from './browserStack';
 import { createBrowserPorts } from './createBrowserPorts';
 import { readDeviceState, updateDeviceState } from './deviceState';
+import { installSystemSettings } from './ports/systemSettings';
 
 export async function renderApp(root: Root): Promise<void> {
   const { customToken } = readDeviceState();
@@ -12,6 +13,7 @@ export async function renderApp(root: Root): Promise<void> {
     await signInWithCustomToken(firebase.auth, customToken);
     updateDeviceState({ customToken: null });
   }
+  installSystemSettings();
   root.render(
     <>
       <App ports={createBrowserPorts()} />

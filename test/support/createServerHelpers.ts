@@ -58,7 +58,7 @@ export function createServerHelpers(
     await collections.entitlements.doc(userId).set({
       userId,
       subscribed: true,
-      productId: 'plus_monthly',
+      productId: 'daylit.plus.monthly',
       startedAt: now,
       expiresAt: now + 30 * DAY_MS,
       willRenew: true,

@@ -1,0 +1,20 @@
+import { Linking } from 'react-native';
+import { readDeviceState, toPermissionResult, updateDeviceState } from '../deviceState';
+
+/** Simulates a visit to the system settings that grants every permission. */
+function openSettings(): Promise<void> {
+  const { camera, location } = readDeviceState();
+  updateDeviceState({
+    camera: toPermissionResult(camera) === 'granted' ? camera : 'portrait',
+    location: toPermissionResult(location) === 'granted' ? location : 'available',
+    notificationPermission: 'granted',
+  });
+  // AppState reports this event as a return to the foreground.
+  document.dispatchEvent(new Event('visibilitychange'));
+  return Promise.resolve();
+}
+
+/** react-native-web does not implement `Linking.openSettings`. */
+export function installSystemSettings(): void {
+  Linking.openSettings = openSettings;
+}
