@@ -15,6 +15,18 @@ export function getCalleeName({ expression }: ts.CallExpression): string {
   return (ts.isPropertyAccessExpression(expression) ? expression.name : expression).getText();
 }
 
+export function listCalls(program: ts.Program): ts.CallExpression[] {
+  const calls: ts.CallExpression[] = [];
+  function visitNode(node: ts.Node): void {
+    if (ts.isCallExpression(node)) calls.push(node);
+    node.forEachChild(visitNode);
+  }
+  for (const fileName of program.getRootFileNames()) {
+    program.getSourceFile(fileName)?.forEachChild(visitNode);
+  }
+  return calls;
+}
+
 function getDeclaration(checker: ts.TypeChecker, node: ts.Node): ts.Declaration | undefined {
   const symbol = checker.getSymbolAtLocation(node);
   const isImported = symbol && symbol.flags & ts.SymbolFlags.Alias;

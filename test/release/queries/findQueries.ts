@@ -131,23 +131,18 @@ function assertStaticallyPlaced(node: ts.Node): void {
 /** Finds Admin SDK chains and modular `query(...)` calls. Throws for one it cannot resolve. */
 export function findQueries(program: ts.Program): SourceQuery[] {
   const checker = program.getTypeChecker();
-  const queries: SourceQuery[] = [];
-
-  function visitNode(node: ts.Node): void {
-    ts.forEachChild(node, visitNode);
-    if (!ts.isCallExpression(node)) return;
-    const name = getCalleeName(node);
-    const isModular = ts.isIdentifier(node.expression);
+  return listCalls(program).flatMap((call) => {
+    const name = getCalleeName(call);
+    const isModular = ts.isIdentifier(call.expression);
     const isConstraint = INDEXED_CALLS.includes(name);
-    if (isModular && isConstraint) assertStaticallyPlaced(node);
-    if (isModular ? name === 'query' : isConstraint && !isFollowedByConstraint(node)) {
-      const location = formatLocation(node);
-      queries.push(...resolveQuery(checker, node).map((query) => ({ ...query, location })));
-    }
-  }
-
-  for (const fileName of program.getRootFileNames()) {
-    program.getSourceFile(fileName)?.forEachChild(visitNode);
-  }
-  return queries;
+    if (isModular && isConstraint) assertStaticallyPlaced(call);
+    const isCompleteQuery = isModular
+      ? name === 'query'
+      : isConstraint && !isFollowedByConstraint(call);
+    if (!isCompleteQuery) return [];
+    return resolveQuery(checker, call).map((query) => ({
+      ...query,
+      location: formatLocation(call),
+    }));
+  });
 }

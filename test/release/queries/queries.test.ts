@@ -2,15 +2,20 @@ import ts from 'typescript';
 import { expect, test } from 'vitest';
 import { findQueries } from './findQueries';
 import { listCompositeIndexes, listIndexProblems } from './requiredIndexes';
+import { listTtlPolicies } from './ttlPolicies';
 
-function parseQueries(source: string) {
+function createSampleProgram(source: string) {
   const text = `const users = firestore.collection('users');\n${source}`;
   const host = {
     ...ts.createCompilerHost({}),
     getSourceFile: (fileName: string) =>
       ts.createSourceFile(fileName, text, ts.ScriptTarget.Latest),
   };
-  return findQueries(ts.createProgram(['sample.ts'], { noLib: true, types: [] }, host));
+  return ts.createProgram(['sample.ts'], { noLib: true, types: [] }, host);
+}
+
+function parseQueries(source: string) {
+  return findQueries(createSampleProgram(source));
 }
 
 function describeIndexes(source: string) {
@@ -96,5 +101,15 @@ test.each(['a.b', 'a', '*'])(
 test('reports a collection group query without a field override', () => {
   expect(listProblems(`db.collectionGroup('notes').where('a', '==', 1)`)).toEqual([
     expect.stringContaining('COLLECTION_GROUP'),
+  ]);
+});
+
+test('only a model with deleteAt gets a TTL policy', () => {
+  const program = createSampleProgram(`
+    getCollection<{ deleteAt: unknown }>(firestore, 'tickets');
+    getCollection<{ expiresAt: number }>(firestore, 'photos');
+  `);
+  expect(listTtlPolicies(program)).toEqual([
+    { collectionGroup: 'tickets', fieldPath: 'deleteAt', ttl: true, indexes: [] },
   ]);
 });

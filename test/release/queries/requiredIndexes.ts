@@ -19,6 +19,7 @@ export interface IndexConfig {
   fieldOverrides: {
     collectionGroup: string;
     fieldPath: string;
+    ttl?: boolean;
     indexes: (FieldMode & { queryScope?: string })[];
   }[];
 }
