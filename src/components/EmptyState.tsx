@@ -15,6 +15,7 @@ type EmptyStateProps = {
   actions?: readonly ButtonProps[];
 };
 
+/** Render it inside a scrolling container: at large text sizes it outgrows a small phone. */
 export function EmptyState({ icon, tone = 'accent', title, text, actions = [] }: EmptyStateProps) {
   return (
     <View style={styles.container}>

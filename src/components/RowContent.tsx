@@ -43,7 +43,7 @@ export function RowContent({
           </AppText>
         ) : null}
       </View>
-      {right ? <View>{right}</View> : null}
+      {right ? <View style={styles.right}>{right}</View> : null}
       {children}
     </View>
   );
@@ -58,4 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  // Leaves the title room at large text sizes.
+  right: { maxWidth: '42%' },
 });
