@@ -1,7 +1,6 @@
-import { DAY_MS } from '@daylit/domain/time';
 import type { ServerContext } from '@daylit/functions/core/context';
-import { syncMemberIndex } from '@daylit/functions/discovery/syncMemberIndex';
 import { runJob } from '@daylit/functions/jobs';
+import { grantCredits } from '../functions/grantCredits';
 import { createIllustratedMember } from './createIllustratedMember';
 import { seedMatch, seedLike } from './seedRelationships';
 import { MATCHES, MAYA, PENDING_LIKES, SAM } from './testAccountData';
@@ -14,20 +13,6 @@ async function createModerator({ auth, collections, ports }: ServerContext): Pro
     .set({ userId: uid, role: 'moderator', grantedAt: ports.clock.getTime() });
 }
 
-async function startSubscription(context: ServerContext, userId: string): Promise<void> {
-  const now = context.ports.clock.getTime();
-  await context.collections.entitlements.doc(userId).set({
-    userId,
-    subscribed: true,
-    productId: 'daylit.plus.yearly',
-    startedAt: now,
-    expiresAt: now + 365 * DAY_MS,
-    willRenew: true,
-    lastWeeklyBoostAt: null,
-  });
-  await syncMemberIndex(context, userId);
-}
-
 /** Requires the illustrated members, whom the test accounts are liked by and matched with. */
 export async function seedTestAccounts(context: ServerContext): Promise<void> {
   await Promise.all([
@@ -36,8 +21,7 @@ export async function seedTestAccounts(context: ServerContext): Promise<void> {
     createModerator(context),
   ]);
   await runJob(context, 'expirePhotos');
-  await context.collections.balances.doc(SAM.id).update({ extensions: 1, recovers: 1, boosts: 1 });
-  await startSubscription(context, MAYA.id);
+  await grantCredits(context, SAM.id, { extensions: 1, recovers: 1, boosts: 1 });
   for (const match of MATCHES) await seedMatch(context, match);
   for (const like of PENDING_LIKES) await seedLike(context, like);
 }
