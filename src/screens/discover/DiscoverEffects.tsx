@@ -1,3 +1,7 @@
+import { useSwipeRefusals } from '../../hooks/discover/useSwipeRefusals';
+import { MatchModal } from './MatchModal';
+
 export function DiscoverEffects() {
-  return null;
+  useSwipeRefusals();
+  return <MatchModal />;
 }

@@ -1,6 +1,58 @@
+import type { MemberCard } from '@daylit/domain/contract/cards';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { spacing } from '../../config/theme';
+import { useDeck } from '../../hooks/discover/useDeck';
+import { useSwipe } from '../../hooks/discover/useSwipe';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsHostFocused } from '../../hooks/useIsHostFocused';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { CardStack } from './CardStack';
+import { DeckActions } from './DeckActions';
+import { DeckPlaceholder } from './DeckPlaceholder';
+import { DiscoverHeader } from './DiscoverHeader';
 
 export function DiscoverScreen() {
-  return <Screen header={<ScreenHeader large title="Discover" />}>{null}</Screen>;
+  const navigation = useRootNavigation();
+  const isFocused = useIsHostFocused();
+  const { cards, status, retryLoading } = useDeck();
+  const swipeCard = useSwipe();
+  // The card outlives `isVisible`, because the report sheet opens after the menu closes.
+  const [safetyMenu, setSafetyMenu] = useState<{ card: MemberCard; isVisible: boolean }>();
+  const [topCard] = cards;
+  useAnnouncement(isFocused && topCard ? `${topCard.name}, ${topCard.age}` : null);
+
+  const openProfile = useCallback(
+    (card: MemberCard) => navigation.navigate('ProfileView', { userId: card.id, card }),
+    [navigation],
+  );
+  const openSafetyMenu = useCallback(
+    (card: MemberCard) => setSafetyMenu({ card, isVisible: true }),
+    [],
+  );
+
+  return (
+    <Screen header={<DiscoverHeader />} padded={false} clearTabBar>
+      <View style={styles.deck}>
+        {!topCard && <DeckPlaceholder status={status} onRetry={retryLoading} />}
+        <CardStack
+          cards={cards}
+          onSwipe={swipeCard}
+          onOpenProfile={openProfile}
+          onOpenSafetyMenu={openSafetyMenu}
+        />
+      </View>
+      {status.type !== 'noLivePhoto' && (
+        <DeckActions
+          hasCard={topCard !== undefined}
+          onSwipe={(kind) => topCard && swipeCard(topCard, kind)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  deck: { flex: 1, zIndex: 1, marginHorizontal: spacing.md },
+});

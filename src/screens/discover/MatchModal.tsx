@@ -1,0 +1,91 @@
+import type { MemberCard } from '@daylit/domain/contract/cards';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { BadgeChip } from '../../components/BadgeChip';
+import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/ChipRow';
+import { Overlay } from '../../components/Overlay';
+import { Screen } from '../../components/Screen';
+import { colors, spacing } from '../../config/theme';
+import { useCardComparison } from '../../hooks/discover/useCardComparison';
+import { useUnseenMatch } from '../../hooks/discover/useUnseenMatch';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePorts } from '../../hooks/usePorts';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { MatchPortraits } from './MatchPortraits';
+
+export function MatchModal() {
+  const navigation = useRootNavigation();
+  const { unseenMatch, acknowledgeMatch } = useUnseenMatch();
+
+  function openChat(matchId: string) {
+    acknowledgeMatch();
+    navigation.navigate('Chat', { matchId });
+  }
+
+  return (
+    <Overlay
+      visible={unseenMatch !== null}
+      onClose={acknowledgeMatch}
+      label="New match"
+      backdropColor={colors.page}
+    >
+      {unseenMatch && (
+        <MatchAnnouncement
+          key={unseenMatch.id}
+          card={unseenMatch.card}
+          onSendMessage={() => openChat(unseenMatch.id)}
+          onKeepBrowsing={acknowledgeMatch}
+        />
+      )}
+    </Overlay>
+  );
+}
+
+type MatchAnnouncementProps = {
+  card: MemberCard;
+  onSendMessage: () => void;
+  onKeepBrowsing: () => void;
+};
+
+function MatchAnnouncement({ card, onSendMessage, onKeepBrowsing }: MatchAnnouncementProps) {
+  const { haptics } = usePorts();
+  const { sharedBadges } = useCardComparison(card);
+  const title = `You and ${card.name} matched`;
+  useAnnouncement(title);
+  useEffect(() => haptics.playSuccess(), [haptics]);
+
+  return (
+    <Screen
+      scroll
+      contentStyle={styles.content}
+      footer={
+        <>
+          <Button label="Send message" onPress={onSendMessage} />
+          <Button label="Keep browsing" variant="secondary" onPress={onKeepBrowsing} />
+        </>
+      }
+    >
+      <MatchPortraits peerPhoto={card.photos[0]} />
+      <View style={styles.text}>
+        <AppText variant="hero" align="center">
+          {title}
+        </AppText>
+        <AppText tone="secondary" align="center">
+          Your albums are now open to each other.
+        </AppText>
+      </View>
+      <ChipRow centered>
+        {sharedBadges.map((badge) => (
+          <BadgeChip key={badge.id} badge={badge} selected />
+        ))}
+      </ChipRow>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.lg, overflow: 'hidden' },
+  text: { gap: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import type { MemberCard } from '@daylit/domain/contract/cards';
+import { SWIPE_KINDS, type SwipeKind } from '@daylit/domain/model/matching';
+import { memo, useCallback, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { DeckCardFace, type CardHandlers } from './DeckCardFace';
+import { SwipeStamp } from './SwipeStamp';
+import { EXIT_DURATION_MS, useCardMotion } from './useCardMotion';
+
+type SwipeCardProps = CardHandlers & {
+  card: MemberCard;
+  isTop: boolean;
+  entryKind?: SwipeKind;
+  exitKind?: SwipeKind;
+  onExited: (userId: string) => void;
+};
+
+export const SwipeCard = memo(function SwipeCard({
+  card,
+  isTop,
+  entryKind,
+  exitKind,
+  onExited,
+  ...handlers
+}: SwipeCardProps) {
+  const { onSwipe } = handlers;
+  const { gesture, cardStyle, offset } = useCardMotion({
+    isTop,
+    entryKind,
+    exitKind,
+    onSwipe: useCallback((kind) => onSwipe(card, kind), [onSwipe, card]),
+  });
+
+  useEffect(() => {
+    if (!exitKind) return;
+    const timer = setTimeout(() => onExited(card.id), EXIT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [exitKind, onExited, card.id]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={isTop ? 'top-card' : undefined}
+        aria-hidden={!isTop}
+        style={[styles.card, !isTop && styles.inert, cardStyle]}
+      >
+        <DeckCardFace card={card} isInteractive={isTop} {...handlers} />
+        {SWIPE_KINDS.map((kind) => (
+          <SwipeStamp key={kind} kind={kind} offset={offset} />
+        ))}
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute', inset: 0 },
+  inert: { pointerEvents: 'none' },
+});
