@@ -116,3 +116,14 @@ export const sizes = {
   dialogMaxWidth: 340,
   sheetMaxWidth: 560,
 } as const;
+
+/** Fixed by the sign-in providers' branding rules. */
+export const brandColors = {
+  button: '#FFFFFF',
+  appleText: '#000000',
+  googleText: '#1F1F1F',
+  googleBlue: '#4285F4',
+  googleGreen: '#34A853',
+  googleYellow: '#FBBC05',
+  googleRed: '#EA4335',
+} as const;
