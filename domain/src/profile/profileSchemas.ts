@@ -8,9 +8,14 @@ import { containsSlur } from '../safety/wordFilter';
 const { minAge, maxAge, minDistanceKm, maxDistanceKm, maxNameLength, maxBioLength } =
   PROFILE_LIMITS;
 
+/** Control characters, direction overrides and the Hangul fillers, which are blank letters. */
+const INVISIBLE_CHARACTERS = /(?!\s)[\p{Cc}\u202a-\u202e\u2066-\u2069\u115f\u1160\u3164\uffa0]/gu;
+
 export const nameSchema = z
   .string()
-  .overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim())
+  .overwrite((name) =>
+    name.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim(),
+  )
   .min(1, 'Enter your name.')
   .refine((name) => name.length <= maxNameLength, {
     error: `Keep your name to ${maxNameLength} characters or fewer.`,

@@ -1,4 +1,9 @@
-import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parseDigits,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import { z } from 'zod';
 import { SIGN_IN_LIMITS } from '../limits/signIn';
 
@@ -35,3 +40,9 @@ export const signInCodeSchema = z
   .string()
   .overwrite(parseDigits)
   .length(codeLength, `Enter all ${codeLength} digits of the code.`);
+
+/** The calling code of a BCP 47 locale's region, such as `+44` for `en-GB`; else only the `+`. */
+export function guessCallingCode(locale: string): string {
+  const region = locale.split('-').find((subtag) => isSupportedCountry(subtag));
+  return `+${region ? getCountryCallingCode(region) : ''}`;
+}

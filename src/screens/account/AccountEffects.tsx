@@ -1,3 +1,6 @@
+import { useVisitReporting } from '../../hooks/account/useVisitReporting';
+
 export function AccountEffects() {
+  useVisitReporting();
   return null;
 }

@@ -1,0 +1,9 @@
+import { expect, it } from 'vitest';
+import { maskDestination } from './maskDestination';
+
+it.each([
+  ['maya@example.com', 'ma•••@example.com'],
+  ['+351912345678', '+351•••5678'],
+])('masks %s', (destination, expected) => {
+  expect(maskDestination(destination)).toBe(expected);
+});

@@ -1,0 +1,27 @@
+import { Linking } from 'react-native';
+import { Banner } from '../../components/Banner';
+import type { LocatorFailure } from '../../hooks/account/useDeviceLocator';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+const FAILURE_TEXTS: Record<LocatorFailure, string> = {
+  denied: 'Daylit can’t use your location. That’s fine: choose your city instead.',
+  blocked: 'Location is off for Daylit. Turn it on in your phone’s settings, or choose your city.',
+  unavailable: 'Your phone couldn’t find you. Try again, or choose your city.',
+};
+
+const SETTINGS_ACTION = { label: 'Open settings', onPress: () => void Linking.openSettings() };
+
+type LocatorFailureBannerProps = { failure: LocatorFailure | null };
+
+export function LocatorFailureBanner({ failure }: LocatorFailureBannerProps) {
+  const text = failure && FAILURE_TEXTS[failure];
+  useAnnouncement(text);
+  if (!text) return null;
+  return (
+    <Banner
+      tone="accent"
+      text={text}
+      action={failure === 'blocked' ? SETTINGS_ACTION : undefined}
+    />
+  );
+}

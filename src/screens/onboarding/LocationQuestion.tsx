@@ -1,0 +1,67 @@
+import type { City } from '@daylit/domain/contract/accounts';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { useDeviceLocator } from '../../hooks/account/useDeviceLocator';
+import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
+import { CitySheet } from '../account/CitySheet';
+import { LocationSummary } from '../account/LocationSummary';
+import { LocatorFailureBanner } from '../account/LocatorFailureBanner';
+import { OnboardingPage } from './OnboardingPage';
+import type { QuestionProps } from './onboardingSteps';
+
+export function LocationQuestion({ onDone }: QuestionProps) {
+  const { draft, updateDraft } = useOnboardingDraft();
+  const { locateDevice, isLocating, failure, dismissFailure } = useDeviceLocator();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  async function chooseDevicePosition() {
+    const choice = await locateDevice();
+    if (!choice) return;
+    setIsSearchOpen(false);
+    updateDraft({ location: { choice, label: 'Your current area' } });
+    onDone();
+  }
+
+  function chooseCity({ id, name, country }: City) {
+    setIsSearchOpen(false);
+    dismissFailure();
+    updateDraft({
+      location: { choice: { source: 'city', cityId: id }, label: `${name}, ${country}` },
+    });
+  }
+
+  const deviceAction = {
+    label: 'Use my location',
+    icon: 'location-arrow',
+    busy: isLocating,
+    onPress: () => void chooseDevicePosition(),
+  } as const;
+  const cityAction = {
+    label: 'Choose a city',
+    icon: 'magnifying-glass',
+    onPress: () => setIsSearchOpen(true),
+  } as const;
+  const actions = [
+    ...(draft.location ? [{ label: 'Continue', onPress: onDone }] : []),
+    ...(failure ? [cityAction, deviceAction] : [deviceAction, cityAction]),
+  ];
+
+  return (
+    <OnboardingPage
+      step="location"
+      title="Where are you?"
+      subtitle="So we can show you people nearby. They see a rounded distance, never where you are."
+      footer={actions.map((action, index) => (
+        <Button key={action.label} variant={index === 0 ? 'primary' : 'link'} {...action} />
+      ))}
+    >
+      <LocatorFailureBanner failure={failure} />
+      <LocationSummary title={draft.location?.label} />
+      <CitySheet
+        visible={isSearchOpen}
+        onClose={() => setIsSearchOpen(false)}
+        onSelect={chooseCity}
+      />
+    </OnboardingPage>
+  );
+}
