@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { createServerContext, type ServerContext } from '../src/core/context';
+import { createServerContext, type ServerContext } from '@daylit/functions/core/context';
 
 /** Reaches Auth and Firestore with the operator's own credentials, and holds no secret. */
 export function createScriptContext(projectId: string): ServerContext {

@@ -1,5 +1,5 @@
-import { assertFormatVersion } from '../src/core/formatVersion';
-import { rebuildIndex } from '../src/discovery/rebuildIndex';
+import { assertFormatVersion } from '@daylit/functions/core/formatVersion';
+import { rebuildIndex } from '@daylit/functions/discovery/rebuildIndex';
 import { createScriptContext } from './createScriptContext';
 import { runScript } from './runScript';
 

@@ -14,7 +14,7 @@ export function createLocalImage(uri: string): LocalImage {
   return {
     previewUri: uri,
     readBase64: () => new File(uri).base64(),
-    release: async () => deleteFile(uri),
+    release: () => Promise.resolve(uri).then(deleteFile),
   };
 }
 

@@ -68,7 +68,7 @@ export function createNotifications(): Notifications {
   }
 
   notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(async (event) => handleEvent(event));
+  notifee.onBackgroundEvent((event) => Promise.resolve(event).then(handleEvent));
 
   return {
     displayMessage(message) {

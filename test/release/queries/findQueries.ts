@@ -2,6 +2,7 @@ import ts from 'typescript';
 import {
   formatLocation,
   getCalleeName,
+  listCalls,
   listReturnValues,
   listStrings,
   listValues,
