@@ -26,9 +26,9 @@ export default defineConfig(({ mode }) =>
       rolldownOptions: {
         shimMissingExports: true,
         checks: { bundlerTimings: false, eval: false },
-        // Expo's sources produce warnings that nothing in this repository can fix.
+        // Warnings about dependencies' sources cannot be fixed in this repository.
         onLog(level, log, handleLog) {
-          if (!log.message.includes('node_modules/expo')) handleLog(level, log);
+          if (!log.message.includes('node_modules/')) handleLog(level, log);
         },
       },
     },

@@ -39,7 +39,7 @@ export const workletsPlugin: Plugin = {
     },
     async handler(code, filename) {
       const hash = createHash('sha256').update(filename).update(code).digest('hex');
-      const cacheFile = path.join(CACHE_DIRECTORY, `${process.env.NODE_ENV ?? ''}-${hash}`);
+      const cacheFile = path.join(CACHE_DIRECTORY, `${process.env.NODE_ENV}-${hash}`);
       if (!existsSync(cacheFile)) {
         mkdirSync(CACHE_DIRECTORY, { recursive: true });
         writeFileSync(cacheFile, await compileWorklets(code, filename));

@@ -15,9 +15,17 @@ const CAMERA_LABELS = {
   ...DENIAL_LABELS,
 };
 
-export function DeviceSection() {
+interface DeviceSectionProps {
+  onChange: () => void;
+}
+
+export function DeviceSection({ onChange }: DeviceSectionProps) {
   const [device, setDevice] = useState(readDeviceState);
-  const changeDevice = (changes: Partial<DeviceState>) => setDevice(updateDeviceState(changes));
+
+  function changeDevice(changes: Partial<DeviceState>) {
+    setDevice(updateDeviceState(changes));
+    onChange();
+  }
 
   function moveToCity(cityName: string) {
     const position = SEED_CITIES.find(({ name }) => name === cityName);
@@ -58,7 +66,6 @@ export function DeviceSection() {
           onChange={(event) => changeDevice({ isAirplaneMode: event.target.checked })}
         />
       </label>
-      <p>The app reads its position when it starts or returns to the foreground.</p>
     </PanelSection>
   );
 }

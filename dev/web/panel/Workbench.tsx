@@ -1,8 +1,9 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { useReducer, useSyncExternalStore } from 'react';
+import { useReducer, useRef, useSyncExternalStore } from 'react';
 import { StoreSection } from '../../billing/StoreSection';
 import { getPageUrl } from '../../stackPorts';
 import { firebase, stackPorts } from '../browserStack';
+import { simulateForegroundEvent } from '../simulateForegroundEvent';
 import { AccountsSection } from './AccountsSection';
 import { ClockSection } from './ClockSection';
 import { CreditsSection } from './CreditsSection';
@@ -19,11 +20,17 @@ export function Workbench() {
   const [launchCount, restartApp] = useReducer((count: number) => count + 1, 0);
   const isFirstPhone = Number(window.location.port) === stackPorts.app;
   const otherPhonePort = isFirstPhone ? stackPorts.secondApp : stackPorts.app;
+  const frameRef = useRef<HTMLIFrameElement>(null);
+
+  function returnToApp() {
+    const appDocument = frameRef.current?.contentDocument;
+    if (appDocument) simulateForegroundEvent(appDocument);
+  }
 
   return (
     <div className="workbench">
       <main className="phone-frame">
-        <iframe key={launchCount} title="Daylit app" src="/" />
+        <iframe ref={frameRef} key={launchCount} title="Daylit app" src="/" />
       </main>
       <aside className="panel" aria-label="Dev panel">
         <header>
@@ -47,7 +54,7 @@ export function Workbench() {
             <PushesSection userId={userId} onRestartApp={restartApp} />
           </div>
           <div>
-            <DeviceSection />
+            <DeviceSection onChange={returnToApp} />
             <ClockSection onRestartApp={restartApp} />
             <JobsSection />
             <CreditsSection userId={userId} />

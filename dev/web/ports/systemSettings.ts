@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { readDeviceState, toPermissionResult, updateDeviceState } from '../deviceState';
+import { simulateForegroundEvent } from '../simulateForegroundEvent';
 
 /** Simulates a visit to the system settings that grants every permission. */
 function openSettings(): Promise<void> {
@@ -9,8 +10,7 @@ function openSettings(): Promise<void> {
     location: toPermissionResult(location) === 'granted' ? location : 'available',
     notificationPermission: 'granted',
   });
-  // AppState reports this event as a return to the foreground.
-  document.dispatchEvent(new Event('visibilitychange'));
+  simulateForegroundEvent(document);
   return Promise.resolve();
 }
 
