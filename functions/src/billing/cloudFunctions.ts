@@ -14,7 +14,10 @@ export function createBillingFunctions(getContext: ContextProvider) {
 }
 
 /** The body is the signed payload. Returns the HTTP status; stores resend after a failure. */
-async function handleStoreRequest(getContext: ContextProvider, request: Request): Promise<number> {
+export async function handleStoreRequest(
+  getContext: ContextProvider,
+  request: Pick<Request, 'method' | 'rawBody'>,
+): Promise<number> {
   if (request.method !== 'POST') return 405;
   const signedPayload = String(request.rawBody);
   if (signedPayload.length > BILLING_LIMITS.maxSignedPayloadLength) return 413;

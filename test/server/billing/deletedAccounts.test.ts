@@ -1,0 +1,75 @@
+import { deleteBillingData } from '@daylit/functions/billing/deleteBillingData';
+import { expect, it } from 'vitest';
+import { expectRefusal } from '../../support/expectRefusal';
+import { createBillingServer, FIVE_BOOSTS_ID, type BillingServer } from './billingFixtures';
+
+const BILLING_COLLECTIONS = ['purchaseLedger', 'entitlements', 'balances', 'boosts'];
+
+async function createDeletedBuyer() {
+  const server = createBillingServer();
+  const [buyer, successor] = await Promise.all([server.createMember(), server.createMember()]);
+  const subscription = await server.purchaseProduct(buyer);
+  const pack = await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
+  await server.call(buyer, 'startBoost');
+  await server.collections.users.doc(buyer.id).update({ status: 'deleted' });
+  await deleteBillingData(server.context, buyer.id);
+  return { server, buyer, successor, subscription, pack };
+}
+
+async function serializeBillingData({ firestore }: BillingServer) {
+  const snapshots = await Promise.all(
+    BILLING_COLLECTIONS.map((name) => firestore.collection(name).get()),
+  );
+  const documents = snapshots.flatMap(({ docs }) => docs);
+  return JSON.stringify(documents.map((document) => [document.id, document.data()]));
+}
+
+it('keeps neither the user id nor a store transaction id', async () => {
+  const { server, buyer, subscription, pack } = await createDeletedBuyer();
+  const identifiers = [buyer.id, subscription.transactionId, pack.transactionId];
+  expect(await serializeBillingData(server)).not.toMatch(new RegExp(identifiers.join('|')));
+});
+
+it('does not store the user id from a later store event', async () => {
+  const { server, buyer, subscription } = await createDeletedBuyer();
+  await server.sendFollowUp(subscription, 'renewal');
+  await server.sendWebhook(server.createPayment(buyer, FIVE_BOOSTS_ID));
+  expect(await serializeBillingData(server)).not.toContain(buyer.id);
+});
+
+it('restores the subscription to a new account, with a renewal made in between', async () => {
+  const { server, successor, subscription } = await createDeletedBuyer();
+  const renewal = server.createFollowUp(subscription, 'renewal');
+  await server.sendWebhook(renewal);
+  await server.redeemEvent(successor, subscription);
+  expect(await server.readEntitlement(successor)).toMatchObject({
+    subscribed: true,
+    expiresAt: renewal.expiresAt,
+  });
+});
+
+it('applies later store events to the account that restored it', async () => {
+  const { server, successor, subscription } = await createDeletedBuyer();
+  await server.redeemEvent(successor, subscription);
+  await server.sendFollowUp(subscription, 'refund');
+  expect(await server.readEntitlement(successor)).toMatchObject({ subscribed: false });
+});
+
+it('restores a subscription to one account only', async () => {
+  const { server, successor, subscription } = await createDeletedBuyer();
+  await server.redeemEvent(successor, subscription);
+  const other = await server.createMember();
+  await expectRefusal(server.redeemEvent(other, subscription), 'purchaseOfOtherAccount');
+});
+
+it('does not credit a delivered pack again', async () => {
+  const { server, successor, pack } = await createDeletedBuyer();
+  await server.redeemEvent(successor, pack);
+  expect(await server.readBoostCredits(successor)).toBe(0);
+});
+
+it('credits a pack that was paid for but never delivered', async () => {
+  const { server, buyer, successor } = await createDeletedBuyer();
+  await server.redeemEvent(successor, server.createPayment(buyer, FIVE_BOOSTS_ID));
+  expect(await server.readBoostCredits(successor)).toBe(5);
+});
