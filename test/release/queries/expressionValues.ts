@@ -27,6 +27,13 @@ export function listCalls(program: ts.Program): ts.CallExpression[] {
   return calls;
 }
 
+/** Tells Firestore's `orderBy` and `query` from other functions with those names. */
+export function isFirestoreImport(checker: ts.TypeChecker, node: ts.Node): boolean {
+  const declaration = checker.getSymbolAtLocation(node)?.declarations?.[0];
+  const importDeclaration = ts.findAncestor(declaration, ts.isImportDeclaration);
+  return importDeclaration?.moduleSpecifier.getText().includes('firebase/firestore') ?? false;
+}
+
 function getDeclaration(checker: ts.TypeChecker, node: ts.Node): ts.Declaration | undefined {
   const symbol = checker.getSymbolAtLocation(node);
   const isImported = symbol && symbol.flags & ts.SymbolFlags.Alias;

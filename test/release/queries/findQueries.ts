@@ -2,6 +2,7 @@ import ts from 'typescript';
 import {
   formatLocation,
   getCalleeName,
+  isFirestoreImport,
   listCalls,
   listReturnValues,
   listStrings,
@@ -135,6 +136,7 @@ export function findQueries(program: ts.Program): SourceQuery[] {
   return listCalls(program).flatMap((call) => {
     const name = getCalleeName(call);
     const isModular = ts.isIdentifier(call.expression);
+    if (isModular && !isFirestoreImport(checker, call.expression)) return [];
     const isConstraint = INDEXED_CALLS.includes(name);
     if (isModular && isConstraint) assertStaticallyPlaced(call);
     const isCompleteQuery = isModular

@@ -5,7 +5,8 @@ import { listCompositeIndexes, listIndexProblems } from './requiredIndexes';
 import { listTtlPolicies } from './ttlPolicies';
 
 function createSampleProgram(source: string) {
-  const text = `const users = firestore.collection('users');\n${source}`;
+  const text = `import { orderBy, query, where } from 'firebase/firestore';
+    const users = firestore.collection('users');\n${source}`;
   const host = {
     ...ts.createCompilerHost({}),
     getSourceFile: (fileName: string) =>
@@ -72,7 +73,11 @@ test.each([
   `users.where(Filter.or(first, second))`,
   `const parts = []; parts.push(where('a', '==', 1)); query(users, ...parts)`,
 ])('throws with the location of %s', (source) => {
-  expect(() => parseQueries(source)).toThrow('sample.ts:2: cannot resolve');
+  expect(() => parseQueries(source)).toThrow('sample.ts:3: cannot resolve');
+});
+
+test('ignores an unrelated function named orderBy', () => {
+  expect(parseQueries(`(orderBy) => orderBy(cities, ['name']).slice(1)`)).toEqual([]);
 });
 
 const sortedQuery = `users.where('a', '==', 1).orderBy('b')`;
