@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { spacing } from '../../config/theme';
+import { useSwipe } from '../../hooks/discover/useSwipe';
 import { useLikers } from '../../hooks/plus/useLikers';
 import { BoostSheet } from '../boost/BoostSheet';
 import { LikerTile } from './LikerTile';
@@ -15,10 +16,11 @@ const COLUMN_COUNT = 2;
 type LikerGridProps = { contentStyle: StyleProp<ViewStyle> };
 
 export function LikerGrid({ contentStyle }: LikerGridProps) {
-  const { cards, refusal, hasNextPage, isFetching, loadNextPage, reloadPages } = useLikers();
+  const { cards, refusal, isComplete, isFetching, loadNextPage, reloadPages } = useLikers();
+  const swipeCard = useSwipe();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isBoostSheetOpen, setIsBoostSheetOpen] = useState(false);
-  const cardCount = cards?.length ?? 0;
+  const cardCount = cards.length;
   const retryLoading = () => void reloadPages();
 
   function refreshGrid() {
@@ -32,7 +34,7 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
         <ErrorState message={describeRefusal(refusal)} onRetry={retryLoading} busy={isFetching} />
       );
     }
-    if (!cards || hasNextPage) return <LoadingState />;
+    if (!isComplete) return <LoadingState />;
     return (
       <EmptyState
         icon="heart"
@@ -44,7 +46,7 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
   }
 
   function renderFooter() {
-    if (!refusal) return hasNextPage ? <LoadingState /> : null;
+    if (!refusal) return isComplete ? null : <LoadingState />;
     const action = { label: 'Try again', onPress: retryLoading, busy: isFetching };
     return <Banner tone="error" text={describeRefusal(refusal)} action={action} />;
   }
@@ -57,7 +59,7 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
         keyExtractor={(card) => card.id}
         renderItem={({ item, index }) => (
           <>
-            <LikerTile card={item} />
+            <LikerTile card={item} onSwipe={(kind) => swipeCard(item, kind)} />
             {index === cardCount - 1 && cardCount % COLUMN_COUNT > 0 && (
               <View style={styles.emptyCell} />
             )}

@@ -1,18 +1,25 @@
 import type { MemberCard } from '@daylit/domain/contract/cards';
+import type { SwipeKind } from '@daylit/domain/model/matching';
+import { getRemainingFraction } from '@daylit/domain/photos/photoLife';
+import { formatPhotoAge } from '@daylit/domain/photos/photoText';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FreshnessRing } from '../../components/FreshnessRing';
+import { IconButton } from '../../components/IconButton';
 import { Photo } from '../../components/Photo';
 import { PhotoPill } from '../../components/PhotoPill';
 import { Touchable } from '../../components/Touchable';
 import { colors, gradients, radii, spacing } from '../../config/theme';
 import { usePorts } from '../../hooks/usePorts';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServerTime } from '../../hooks/useServerTime';
 
-type LikerTileProps = { card: MemberCard };
+type LikerTileProps = { card: MemberCard; onSwipe: (kind: SwipeKind) => void };
 
-export function LikerTile({ card }: LikerTileProps) {
+export function LikerTile({ card, onSwipe }: LikerTileProps) {
   const navigation = useRootNavigation();
   const { GradientView } = usePorts();
+  const now = useServerTime();
   const [photo] = card.photos;
   const whereabouts = card.isVisiting ? 'Visiting' : `${card.distanceKm} km away`;
 
@@ -25,6 +32,13 @@ export function LikerTile({ card }: LikerTileProps) {
       >
         {photo && <Photo image={photo} style={StyleSheet.absoluteFill} />}
         <View style={styles.pills}>
+          {photo && (
+            <PhotoPill
+              size="small"
+              label={formatPhotoAge(photo.capturedAt, now)}
+              left={<FreshnessRing fraction={getRemainingFraction(photo, now)} />}
+            />
+          )}
           {card.superLikedYou && (
             <PhotoPill size="small" icon="star" iconTone="superLike" label="Super like" />
           )}
@@ -41,6 +55,15 @@ export function LikerTile({ card }: LikerTileProps) {
           </AppText>
         </GradientView>
       </Touchable>
+      <View style={styles.actions}>
+        <IconButton icon="xmark" label={`Pass on ${card.name}`} onPress={() => onSwipe('pass')} />
+        <IconButton
+          icon="heart"
+          variant="primary"
+          label={`Like ${card.name} back`}
+          onPress={() => onSwipe('like')}
+        />
+      </View>
     </View>
   );
 }
@@ -52,4 +75,5 @@ const styles = StyleSheet.create({
   caption: { paddingTop: spacing.xxl, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
   nameRow: { flexDirection: 'row', gap: 6 },
   name: { flexShrink: 1 },
+  actions: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: 6 },
 });

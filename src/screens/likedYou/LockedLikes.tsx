@@ -1,24 +1,32 @@
+import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import { Image } from 'expo-image';
 import { chunk } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { LIKED_YOU_TILES } from '../../assets/images';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ErrorState } from '../../components/ErrorState';
 import { IconDisc } from '../../components/IconDisc';
+import { LoadingState } from '../../components/LoadingState';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../config/theme';
+import { useLikedYouCount } from '../../hooks/plus/useLikedYouCount';
 import { usePorts } from '../../hooks/usePorts';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 
 const BLUR_RADIUS = 14;
 
-type LockedLikesProps = { count: number; countLabel: string | null };
-
 /** What a free member sees: a number, over generic artwork. */
-export function LockedLikes({ count, countLabel }: LockedLikesProps) {
+export function LockedLikes() {
   const navigation = useRootNavigation();
   const { BlurView } = usePorts();
+  const { count, label, isLoaded, refusal, isFetching, reload } = useLikedYouCount();
   const openPaywall = () => navigation.navigate('Paywall', { perk: 'likedYou' });
+
+  if (!isLoaded) {
+    if (!refusal) return <LoadingState />;
+    return <ErrorState message={describeRefusal(refusal)} onRetry={reload} busy={isFetching} />;
+  }
 
   // Tiles beyond the count are dimmed, so the grid never suggests more likes than there are.
   const tiles = LIKED_YOU_TILES.map((source, index) => (
@@ -43,7 +51,7 @@ export function LockedLikes({ count, countLabel }: LockedLikesProps) {
           </View>
         ))}
       </Touchable>
-      <AppText align="center">{describeLikeCount(count, countLabel)}</AppText>
+      <AppText align="center">{describeLikeCount(count, label)}</AppText>
       <Button variant="gold" icon="crown" label="See who with Daylit Plus" onPress={openPaywall} />
     </View>
   );
