@@ -3,7 +3,7 @@ import { GENDERS, type Gender, type SoftPreferences } from '@daylit/domain/model
 import { DAY_MS, getUtcDate } from '@daylit/domain/time';
 import type { ServerContext } from '@daylit/functions/core/context';
 import { sub } from 'date-fns/sub';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { LISBON } from './cities';
 import { backdateContext, callAsMember, captureFreshPhoto, saveUpload } from './memberOperations';
