@@ -1,3 +1,4 @@
+import { BOOST_LIMITS } from '@daylit/domain/limits/billing';
 import { expect, type Page } from '@playwright/test';
 import { createStoreApiClient, type StoreAction } from '../../../dev/billing/storeApi';
 import { testStack } from '../testStack';
@@ -37,4 +38,30 @@ export async function changeLatestOrder(member: { id: string }, action: StoreAct
   const order = (await callStore('listOrders')).findLast(({ userId }) => userId === member.id);
   if (!order) throw new Error(`The dev store has no order for userId ${member.id}`);
   await callStore('applyOrderAction', order.id, action);
+}
+
+export async function openPaywall(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: /Get Plus|Plus member/ }).click();
+}
+
+export async function openStore(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Store', exact: true }).click();
+}
+
+export async function openLikedYou(page: Page) {
+  await page.getByRole('tab', { name: 'Matches' }).click();
+  await page.getByRole('tab', { name: 'Liked you' }).click();
+}
+
+export function openBoostSheet(page: Page) {
+  return page.getByRole('button', { name: 'Boost', exact: true }).click();
+}
+
+/** The browser's server has no movable clock, so this moves the member's boost into the past. */
+export async function finishBoost(server, member: { id: string }) {
+  const { docs } = await server.collections.boosts.where('userId', '==', member.id).get();
+  const endsAt = Date.now();
+  await docs[0].ref.update({ startsAt: endsAt - BOOST_LIMITS.durationMs, endsAt });
 }
