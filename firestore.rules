@@ -143,15 +143,58 @@ service cloud.firestore {
       function isValidTextMessage(message) {
         return message.keys().hasOnly(['id', 'channelId', 'senderId', 'kind', 'text', 'createdAt'])
           && message.id == messageId
+          && messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,159}')
           && message.kind == 'text'
           && isNonBlankText(message.text, 2000)
           && message.createdAt == request.time;
       }
 
+      // The counter names one message, so a batch cannot store several for one increment.
+      function isCounted() {
+        let counterPath = /databases/$(database)/documents/messageCounters/$(request.auth.uid);
+        return getAfter(counterPath).data.lastMessageId == messageId;
+      }
+
+      function isPeerActive(matchId) {
+        return isActiveMember(matchId.split('_').removeAll([request.auth.uid])[0]);
+      }
+
       allow read: if isInActiveMatch(resource.data.channelId);
       allow create: if isOwner(request.resource.data.senderId)
         && isValidTextMessage(request.resource.data)
-        && isInActiveMatch(request.resource.data.channelId);
+        && isInActiveMatch(request.resource.data.channelId)
+        && isPeerActive(request.resource.data.channelId)
+        && isCounted();
+    }
+
+    // The message rate limit. Its owner can only increment the counter; the server resets it.
+    match /messageCounters/{userId} {
+      function isIncrement(previous) {
+        let counter = request.resource.data;
+        return counter.diff(previous).affectedKeys().hasOnly(['messageCount', 'lastMessageId'])
+          && counter.messageCount == previous.get('messageCount', 0) + 1
+          && isIntInRange(counter.messageCount, 1, 1000)
+          && isText(counter.lastMessageId, 160);
+      }
+
+      allow create: if isOwner(userId) && isIncrement({}) && isActiveMember(userId);
+      allow update: if isOwner(userId) && isIncrement(resource.data) && isActiveMember(userId);
+    }
+
+    match /readMarkers/{markerId} {
+      function isValidReadMarker(marker) {
+        return marker.keys().hasOnly(['userId', 'peerId', 'readAt'])
+          && isOwner(marker.userId)
+          && markerId == marker.userId + '_' + marker.peerId
+          && marker.readAt is int
+          && marker.readAt >= 0
+          && isInActiveMatch(getMatchId(marker.peerId));
+      }
+
+      allow read: if isOwner(resource.data.userId);
+      allow create: if isValidReadMarker(request.resource.data);
+      allow update: if isValidReadMarker(request.resource.data)
+        && request.resource.data.readAt >= resource.data.readAt;
     }
 
     match /moderationSignals/{signalId} {

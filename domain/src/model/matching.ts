@@ -1,3 +1,5 @@
+import type { GameType } from './messages';
+
 export const SWIPE_KINDS = ['pass', 'like', 'super'] as const;
 export type SwipeKind = (typeof SWIPE_KINDS)[number];
 
@@ -36,8 +38,10 @@ export interface Match {
   lastActivityAt: number;
   /** Time of each member's first message, by user id. */
   firstMessageAt: Record<string, number>;
-  /** Time of each member's first message after the other member's first message, by user id. */
+  /** Time of each member's first message or game answer after the other's first message. */
   firstReplyAt: Record<string, number>;
+  /** The games that each member has started, by user id. Absent until the first game. */
+  startedGames?: Record<string, GameType[]>;
   createdAt: number;
   endedAt: number | null;
 }
@@ -53,6 +57,11 @@ export function sortUserIds(firstId: string, secondId: string): [string, string]
 
 export function getMatchId(firstId: string, secondId: string): string {
   return getDirectedPairId(...sortUserIds(firstId, secondId));
+}
+
+export function parseMatchId(matchId: string): Pick<Match, 'userIds'> {
+  const [firstId = '', secondId = ''] = matchId.split('_');
+  return { userIds: [firstId, secondId] };
 }
 
 export function getPeerId(match: Pick<Match, 'userIds'>, userId: string): string {

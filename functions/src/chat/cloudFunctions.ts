@@ -1,5 +1,15 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import type { ContextProvider } from '../core/context';
+import type { StoredMessage } from './collections';
+import { handleNewMessage } from './handleNewMessage';
 
-export function createChatFunctions(_getContext: ContextProvider) {
-  return {};
+export function createChatFunctions(getContext: ContextProvider) {
+  return {
+    recordNewMessage: onDocumentCreated(
+      { document: 'messages/{messageId}', retry: true },
+      async ({ data }) => {
+        if (data) await handleNewMessage(await getContext(), data.data() as StoredMessage);
+      },
+    ),
+  };
 }
