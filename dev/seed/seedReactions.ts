@@ -6,6 +6,7 @@ import type { FreshPhoto } from '@daylit/domain/model/photos';
 import type { User } from '@daylit/domain/model/user';
 import { Refusal } from '@daylit/domain/refusal';
 import type { ServerContext } from '@daylit/functions/core/context';
+import { syncMemberIndex } from '@daylit/functions/discovery/syncMemberIndex';
 import { sortBy } from 'es-toolkit';
 import { callAsMember } from './memberOperations';
 import { returnsLikes } from './memberTraits';
@@ -51,8 +52,12 @@ export async function reactToFreshPhoto(
   if (findSeedMember(userId) || userId === SAM.id || userId === MAYA.id) return;
   const user = (await context.collections.users.doc(userId).get()).data();
   if (!user) return;
+  // The photo commits before the card is updated, and a swipe needs the updated card.
+  await syncMemberIndex(context, userId);
   for (const [index, liker] of selectLikers(user).entries()) {
-    await trySwipe(context, liker.id, userId, index === 0 ? 'super' : 'like');
+    if (index === 0) await trySwipe(context, liker.id, userId, 'super');
+    // Refused after a super like; sent instead when the liker has no super like left.
+    await trySwipe(context, liker.id, userId, 'like');
   }
 }
 

@@ -47,17 +47,31 @@ describe('reactToSwipe', () => {
 });
 
 describe('reactToFreshPhoto', () => {
-  it('sends a newcomer two likes and a super like, once', async () => {
+  async function createNewcomer() {
     const server = createTestServer();
     const tokyoMembers = SEED_MEMBERS.filter((member) => member.city === TOKYO);
     await Promise.all(tokyoMembers.map((member) => server.createMember(member)));
-    const newcomer = await server.createMember({ position: TOKYO });
+    const { id: userId } = await server.createMember({ position: TOKYO });
+    return { server, userId };
+  }
 
-    await reactToFreshPhoto(server.context, { userId: newcomer.id });
-    await reactToFreshPhoto(server.context, { userId: newcomer.id });
+  it('sends a newcomer two likes and a super like, once', async () => {
+    const { server, userId } = await createNewcomer();
 
-    const swipes = await readQuery(server.collections.swipes.where('toId', '==', newcomer.id));
+    await reactToFreshPhoto(server.context, { userId });
+    await reactToFreshPhoto(server.context, { userId });
+
+    const swipes = await readQuery(server.collections.swipes);
     expect(swipes.map((swipe) => swipe.kind).sort()).toEqual(['like', 'like', 'super']);
+  });
+
+  it('likes a newcomer whose card has not been written yet', async () => {
+    const { server, userId } = await createNewcomer();
+    await server.collections.cards.doc(userId).delete();
+
+    await reactToFreshPhoto(server.context, { userId });
+
+    expect(await readQuery(server.collections.swipes)).toHaveLength(3);
   });
 });
 
