@@ -1,19 +1,21 @@
+import type { City } from '@daylit/domain/contract/accounts';
+import { createCityScorer } from '@daylit/domain/geo/cityMatching';
 import { PROFILE_LIMITS } from '@daylit/domain/limits/profile';
-import { deburr, orderBy } from 'es-toolkit';
-import { loadCityRecords } from './cities';
+import { uniqBy } from 'es-toolkit';
+import { loadCityIndex } from './cityIndex';
 
-export async function searchCities(query: string) {
-  const prefix = deburr(query).trim().toLowerCase();
-  const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-  const matches = (await loadCityRecords()).filter(({ name }) =>
-    deburr(name).toLowerCase().startsWith(prefix),
+/** Best first: by closeness of the match, weighted by population. */
+export async function searchCities(query: string): Promise<City[]> {
+  const scoreCity = createCityScorer(query);
+  const rankedCities = (await loadCityIndex())
+    .filter((city) => scoreCity(city) > 0)
+    .map((city) => ({ city, rank: scoreCity(city) * (city.population + 1) }))
+    .sort((first, second) => second.rank - first.rank)
+    .map(({ city }) => city);
+  // A member could not tell two results with the same labels apart.
+  const distinctCities = uniqBy(
+    rankedCities,
+    ({ name, region, country }) => `${name}|${region}|${country}`,
   );
-  return orderBy(matches, ['population'], ['desc'])
-    .slice(0, PROFILE_LIMITS.maxCityResults)
-    .map(({ cityId, name, country }) => ({
-      id: cityId,
-      name,
-      region: '',
-      country: countryNames.of(country) ?? country,
-    }));
+  return distinctCities.slice(0, PROFILE_LIMITS.maxCityResults);
 }
