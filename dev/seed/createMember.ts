@@ -41,7 +41,7 @@ export interface CreatedMember {
 }
 
 /** A 24x32 JPEG of random pixels, because the server refuses duplicate bytes. */
-function createTinyImage(): Promise<Buffer> {
+export function createTinyImage(): Promise<Buffer> {
   const raw = { width: 24, height: 32, channels: 3 } as const;
   return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
     .jpeg()

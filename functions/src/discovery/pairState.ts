@@ -23,7 +23,9 @@ export async function readPairState(context: AccountContext, targetId: string) {
     ],
   );
   const isBlocked = getBlockedIds(seenList).has(targetId);
-  return { ownCard, targetCard, seenList, ownSwipe, reverseSwipe, match, isBlocked };
+  // An ended match is purged after its retention period, but the pair stays unmatched.
+  const matchState = match.data()?.state ?? (ownSwipe.data()?.matched ? 'unmatched' : null);
+  return { ownCard, targetCard, seenList, ownSwipe, reverseSwipe, match, matchState, isBlocked };
 }
 
 export function findVisibleCard(pair: PairState, now: number): StoredCard | undefined {
@@ -33,7 +35,7 @@ export function findVisibleCard(pair: PairState, now: number): StoredCard | unde
   const relationship = {
     isBlocked: pair.isBlocked,
     likesViewer: isActiveLike(pair.reverseSwipe.data()),
-    matchState: pair.match.data()?.state ?? null,
+    matchState: pair.matchState,
   };
   return canSeeMember(card, relationship, now) ? card : undefined;
 }

@@ -27,9 +27,8 @@ export async function createMatchIfMutual(
 ): Promise<MatchOutcome> {
   const { outcome, announcedName } = await commitOptimistically(context, async (batch) => {
     const pair = await readPairState(context, peerId);
-    const match = pair.match.data();
-    if (match) return { outcome: { matchId: match.state === 'active' ? match.id : null } };
-    if (!canMatch(pair)) return { outcome: { matchId: null } };
+    if (pair.matchState === 'active') return { outcome: { matchId: pair.match.id } };
+    if (pair.matchState === 'unmatched' || !canMatch(pair)) return { outcome: { matchId: null } };
     if (!isActiveLike(pair.ownSwipe.data()) || !isActiveLike(pair.reverseSwipe.data())) {
       return { outcome: { matchId: null, ownSwipe: pair.ownSwipe.data() } };
     }

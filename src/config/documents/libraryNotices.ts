@@ -69,5 +69,4 @@ export const LIBRARY_NOTICES = {
       copyright: '2016-present Invertase Limited and contributors',
     },
   ],
-  ISC: [{ packageNames: ['@react-native-assets/slider'], copyright: '2020 François Billioud' }],
 } satisfies Record<string, LibraryNotice[]>;

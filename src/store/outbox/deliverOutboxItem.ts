@@ -1,6 +1,6 @@
 import { writeProfileChanges } from '../../services/accountDocuments';
-import { writeMessage } from '../../services/messageWriter';
 import { callOperation, requireSignedInUserId } from '../callOperation';
+import { deliverMessage } from '../conversations/deliverMessage';
 import type { AppThunk } from '../storeTypes';
 import type { DeliveredOutboxItem, OutboxItem } from './outboxItem';
 
@@ -10,7 +10,7 @@ export function deliverOutboxItem(item: OutboxItem): AppThunk<Promise<DeliveredO
     const { firestore } = services.ports.firebase;
 
     if (item.type === 'writeMessage') {
-      await writeMessage(firestore, userId, item.id, item.input);
+      await dispatch(deliverMessage(item.id, item.input));
       return { ...item, result: null };
     }
     if (item.type === 'writeProfile') {

@@ -50,10 +50,17 @@ test('a replay creates the match that an interrupted attempt did not', async () 
   await sendSwipe(server, member, viewer, 'like');
   const { matchId } = await sendSwipe(server, viewer, member, 'like', FIRST_GESTURE);
   await server.collections.matches.doc(matchId).delete();
+  await server.collections.swipes.doc(`${viewer.id}_${member.id}`).update({ matched: false });
 
   await sendSwipe(server, viewer, member, 'like', FIRST_GESTURE);
 
   expect(await server.readDocument(`matches/${matchId}`)).toMatchObject({ state: 'active' });
+});
+
+test('a repeated like does not restore an ended match that was purged', async () => {
+  const matchId = await server.createMatch(viewer, member);
+  await server.collections.matches.doc(matchId).delete();
+  await expectRefusal(sendSwipe(server, viewer, member, 'like'), 'memberUnavailable');
 });
 
 test('acknowledging a match leaves it unseen for the other member', async () => {
