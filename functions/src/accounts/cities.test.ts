@@ -1,6 +1,10 @@
 import { snapPosition } from '@daylit/domain/geo/position';
-import { expect, it } from 'vitest';
-import { findNearestCityName } from './cities';
+import { beforeAll, expect, it } from 'vitest';
+import { findNearestCityName, loadCityRecords } from './cities';
+
+const LOAD_TIMEOUT_MS = 60_000;
+
+beforeAll(() => loadCityRecords(), LOAD_TIMEOUT_MS);
 
 it.each([
   { area: 'a city center', lat: 38.7223, lng: -9.1393, expected: 'Lisbon' },

@@ -64,6 +64,7 @@ export async function finishPasskeyRegistration(
   if (!registrationInfo) throw new Refusal('passkeyRejected');
   const { id: credentialId, publicKey, counter } = registrationInfo.credential;
   const passkeyRef = getPasskeyRef(context, credentialId);
+  const account = await requireVerifiedAccount(context, userId);
 
   return commitOnce(context, async (batch) => {
     await consumeChallenge(context, batch, challenge, userId);
@@ -76,6 +77,7 @@ export async function finishPasskeyRegistration(
       credentialId,
       publicKey: Buffer.from(publicKey).toString('base64url'),
       signatureCount: counter,
+      accountEmail: account.email ?? null,
       createdAt: now,
       lastUsedAt: null,
     });

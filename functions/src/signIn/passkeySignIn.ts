@@ -32,7 +32,7 @@ export async function finishPasskeySignIn(
   { challenge, credential }: ParsedInput<'finishPasskeySignIn'>,
 ) {
   const { verifyAuthenticationResponse } = await import('@simplewebauthn/server');
-  const userId = await commitOptimistically(context, async (batch) => {
+  const { userId, accountEmail } = await commitOptimistically(context, async (batch) => {
     await consumeChallenge(context, batch, challenge, null);
     const snapshot = await getPasskeyRef(context, credential.id).get();
     const passkey = snapshot.data();
@@ -53,10 +53,12 @@ export async function finishPasskeySignIn(
       signatureCount: authenticationInfo.newCounter,
       lastUsedAt: context.now,
     });
-    return passkey.userId;
+    return passkey;
   });
 
-  // Signing in with a custom token would recreate a deleted Auth account.
-  if (!(await findAuthAccount(context, { uid: userId }))) throw new Refusal('passkeyUnknown');
+  // A custom token would recreate a deleted account. A changed address can mean a new owner:
+  // Firebase gives an account with an unverified address to whoever verifies it through a provider.
+  const account = await findAuthAccount(context, { uid: userId });
+  if (!account || (account.email ?? null) !== accountEmail) throw new Refusal('passkeyUnknown');
   return { customToken: await context.auth.createCustomToken(userId) };
 }

@@ -14,6 +14,8 @@ interface Passkey extends PasskeySummary {
   credentialId: string;
   publicKey: string;
   signatureCount: number;
+  /** The account's verified address when the passkey was added; null if it had none. */
+  accountEmail: string | null;
 }
 
 interface PasskeyChallenge {

@@ -18,6 +18,7 @@ import { useOperation } from '../../hooks/useOperation';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../navigation/routeParams';
+import { TravelRow } from '../travel/TravelRow';
 import { CitySheet } from './CitySheet';
 import { LocationSummary } from './LocationSummary';
 import { LocatorFailureBanner } from './LocatorFailureBanner';
@@ -42,7 +43,8 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
   const cityNotice = isFollowingDevice ? null : describeCityState(cityState);
 
   function describeSource(): string {
-    if (user.locationSource === 'city') return 'You chose this city.';
+    if (user.locationSource === 'city')
+      return 'You chose this city. It’s used until your phone can find you.';
     return isFollowingDevice
       ? 'From your phone. It updates each time you open Daylit.'
       : 'This is where your phone last found you.';
@@ -97,6 +99,7 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
           title="Your position stays private"
           subtitle="We keep only your rough area. People see a rounded distance."
         />
+        <TravelRow />
       </Panel>
       <CitySheet
         visible={isSearchOpen}

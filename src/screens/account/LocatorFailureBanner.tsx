@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const FAILURE_TEXTS: Record<LocatorFailure, string> = {
   denied: 'Daylit can’t use your location. That’s fine: choose your city instead.',
-  blocked: 'Location is off for Daylit. Turn it on in your phone’s settings, or choose your city.',
+  blocked: 'Location is off. Turn it on, or choose your city.',
   unavailable: 'Your phone couldn’t find you. Try again, or choose your city.',
 };
 

@@ -16,7 +16,7 @@ export function NameQuestion({ onDone }: QuestionProps) {
     <OnboardingPage
       step="name"
       title="What’s your name?"
-      subtitle="The one you go by. It’s how you’ll appear on Daylit."
+      subtitle="The one you go by. It appears on your profile."
       footer={<Button label="Continue" onPress={submitAnswer} />}
     >
       <TextField

@@ -31,7 +31,7 @@ export function LegalNotice() {
       <AppText variant="caption" tone="muted">
         and
       </AppText>
-      {renderLink('privacy', 'Privacy')}
+      {renderLink('privacy', 'Privacy policy')}
     </View>
   );
 }

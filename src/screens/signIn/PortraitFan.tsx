@@ -7,6 +7,7 @@ import { WELCOME_PORTRAITS } from '../../assets/images';
 import { colors, motion, radii, shadows, spacing } from '../../config/theme';
 
 const CARD_ASPECT_RATIO = 0.7;
+const FAN_ASPECT_RATIO = 1.42;
 const MAX_CARD_HEIGHT = 300;
 /** Below this height the pill would cover the face. */
 const MIN_PILL_CARD_HEIGHT = 190;
@@ -21,7 +22,7 @@ export function PortraitFan() {
   const cardSize = { height, width: height * CARD_ASPECT_RATIO };
 
   function fitCards({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setHeight(Math.min(layout.height, layout.width * 0.74, MAX_CARD_HEIGHT));
+    setHeight(Math.min(layout.height, layout.width / FAN_ASPECT_RATIO, MAX_CARD_HEIGHT));
   }
 
   return (

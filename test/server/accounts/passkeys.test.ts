@@ -91,6 +91,11 @@ it('refuses the passkey of a deleted Auth account', async () => {
   await expectRefusal(finishSignIn(await createAssertion()), 'passkeyUnknown');
 });
 
+it('refuses a passkey that predates the account’s e-mail address', async () => {
+  await server.auth.updateUser(member.id, { email: 'new-owner@example.test' });
+  await expectRefusal(finishSignIn(await createAssertion()), 'passkeyUnknown');
+});
+
 it('ignores a removal by another member', async () => {
   await server.call(await createMember(), 'removePasskey', {
     passkeyId: (await listPasskeys())[0].id,
