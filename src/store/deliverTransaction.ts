@@ -10,7 +10,7 @@ export const transactionDelivered = createAction<{ productId: string }>('purchas
 export const transactionDelayed = createAction<{ productId: string }>('purchases/delayed');
 
 export type DeliveryResult =
-  { status: 'delivered' | 'delayed' } | { status: 'refused'; refusal: RefusalData };
+  { status: 'delivered' | 'delayed' | 'expired' } | { status: 'refused'; refusal: RefusalData };
 
 /** Finishes a transaction only after the server has granted it, so a payment is never lost. */
 export function deliverTransaction(
@@ -18,8 +18,9 @@ export function deliverTransaction(
   { transactionId, productId, signedPayload }: StoreTransaction,
 ): AppThunk<Promise<DeliveryResult>> {
   return async (dispatch, _getState, { ports }) => {
+    let isGranted: boolean;
     try {
-      await dispatch(callOperation('redeemTransaction', { signedPayload }));
+      ({ isGranted } = await dispatch(callOperation('redeemTransaction', { signedPayload })));
     } catch (error) {
       const refusal = toRefusalData(error);
       if (!isTransientRefusal(refusal) && refusal.code !== 'unavailable') {
@@ -28,10 +29,10 @@ export function deliverTransaction(
       dispatch(transactionDelayed({ productId }));
       return { status: 'delayed' };
     }
-    dispatch(transactionDelivered({ productId }));
+    if (isGranted) dispatch(transactionDelivered({ productId }));
     await billing
       .finishTransaction(transactionId)
       .catch((error: unknown) => ports.crashReporter.reportError(error));
-    return { status: 'delivered' };
+    return { status: isGranted ? 'delivered' : 'expired' };
   };
 }

@@ -13,7 +13,8 @@ export const billingOperations = {
     access: 'member',
     rateLimit: limitPerMinute(60),
     input: z.object({ signedPayload: z.string().max(BILLING_LIMITS.maxSignedPayloadLength) }),
-    output: emptySchema,
+    /** `isGranted` is false for a valid transaction that is refunded, expired or used up. */
+    output: z.object({ isGranted: z.boolean() }),
   },
   startBoost: {
     router: 'api',

@@ -51,7 +51,7 @@ export interface Boost {
 /** A verified event without its user id, and with a hash in place of its transaction id. */
 export type LedgerEvent = Omit<VerifiedStoreEvent, 'userId' | 'originalTransactionId'>;
 
-/** `purchaseLedger/{hash of originalTransactionId}`: one subscription or pack; server only. */
+/** `purchaseLedger/{hash}`: one subscription or pack; server only. */
 export interface LedgerEntry {
   /** Null once the owner has deleted their account. */
   userId: string | null;

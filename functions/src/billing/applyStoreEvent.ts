@@ -22,14 +22,17 @@ export async function applyStoreEvent(
   context: ServerContext,
   signedPayload: string,
   claimantId: string | null,
-): Promise<void> {
+): Promise<LedgerEntry> {
   const event = await requirePort(context, 'billingVerifier').verifyEvent(signedPayload);
   if (!event) throw new Refusal('purchaseNotVerified');
 
-  const { userId, benefit } = await commitOptimistically(context, (batch) =>
+  const entry = await commitOptimistically(context, (batch) =>
     writeEvent(context, batch, event, claimantId),
   );
-  if (userId !== null && benefit === 'plus') await syncMemberIndex(context, userId);
+  if (entry.userId !== null && entry.benefit === 'plus') {
+    await syncMemberIndex(context, entry.userId);
+  }
+  return entry;
 }
 
 async function writeEvent(
@@ -39,7 +42,8 @@ async function writeEvent(
   claimantId: string | null,
 ): Promise<LedgerEntry> {
   const now = context.ports.clock.getTime();
-  const entryId = hashTransactionId(event.originalTransactionId);
+  // The App Store reuses `originalTransactionId` when another Daylit account resubscribes.
+  const entryId = hashTransactionId(`${event.originalTransactionId}:${event.userId}`);
   const snapshot = await getPurchaseLedger(context).doc(entryId).get();
   const previous = snapshot.data() ?? createEntry(event);
   const owner = await resolveOwner(context, previous, claimantId);

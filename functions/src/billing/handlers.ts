@@ -1,14 +1,11 @@
 import type { billingOperations } from '@daylit/domain/contract/billing';
 import type { HandlerTable } from '../core/handlerTypes';
-import { applyStoreEvent } from './applyStoreEvent';
 import { countBoostLikes, startBoost } from './boosts';
 import { endTravel, setHardFilters, setIncognito, startTravel } from './perkSwitches';
+import { redeemTransaction } from './redeemTransaction';
 
 export const billingHandlers: HandlerTable<typeof billingOperations> = {
-  async redeemTransaction(context, { signedPayload }) {
-    await applyStoreEvent(context, signedPayload, context.userId);
-    return {};
-  },
+  redeemTransaction,
   startBoost,
   countBoostLikes,
   setHardFilters,

@@ -16,6 +16,7 @@ const NOTICES = {
     tone: 'error',
     text: 'The store can’t be reached. Check your connection and try again.',
   },
+  expired: { text: 'That purchase has ended or was refunded.' },
   nothingToRestore: { text: 'There’s no running subscription on this store account.' },
 } as const;
 

@@ -43,19 +43,7 @@ export function PlusMembership({ entitlement, checkout }: PlusMembershipProps) {
   }
 
   return (
-    <PaywallLayout
-      headline="You have Daylit Plus"
-      footer={
-        <>
-          <CheckoutNotice result={checkout.result} />
-          {billing ? (
-            <Button variant="secondary" label="Manage subscription" onPress={openManagement} />
-          ) : (
-            <Banner text={MANAGEMENT_HINT} />
-          )}
-        </>
-      }
-    >
+    <PaywallLayout headline="You have Daylit Plus">
       <Banner
         tone="gold"
         title={plan && `Your plan: ${formatPlanLength(plan)}`}
@@ -65,6 +53,16 @@ export function PlusMembership({ entitlement, checkout }: PlusMembershipProps) {
             : `Ends on ${endDate}. You keep every perk until then.`
         }
       />
+      {billing ? (
+        <Button
+          variant="secondary"
+          size="medium"
+          label="Manage subscription"
+          onPress={openManagement}
+        />
+      ) : (
+        <Banner text={MANAGEMENT_HINT} />
+      )}
       <Panel divided>
         {PERKS.map((perk) => (
           <ListRow
@@ -77,6 +75,7 @@ export function PlusMembership({ entitlement, checkout }: PlusMembershipProps) {
           />
         ))}
       </Panel>
+      <CheckoutNotice result={checkout.result} />
       <PaywallLinks checkout={checkout} />
       <BoostSheet visible={isBoostSheetOpen} onClose={() => setIsBoostSheetOpen(false)} />
     </PaywallLayout>

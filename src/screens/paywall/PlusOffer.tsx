@@ -84,7 +84,7 @@ export function PlusOffer({ perk, checkout }: PlusOfferProps) {
 }
 
 function getHeadline(perk: Perk | undefined, likedYou: { count: number; label: string | null }) {
-  if (!perk) return 'Get more out of every day';
+  if (!perk) return 'More ways to meet your person';
   if (perk !== 'likedYou' || likedYou.label === null) return PERK_COPY[perk].headline;
   return likedYou.count === 1
     ? 'See the person who likes you'

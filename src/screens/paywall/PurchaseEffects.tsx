@@ -1,4 +1,5 @@
 import { findProduct } from '@daylit/domain/billing/products';
+import { useLapseToast } from '../../hooks/plus/useLapseToast';
 import { useTransactionDelivery } from '../../hooks/plus/useTransactionDelivery';
 import { usePorts } from '../../hooks/usePorts';
 import { useToast } from '../../hooks/useToast';
@@ -9,6 +10,7 @@ export function PurchaseEffects() {
   const { haptics } = usePorts();
   const showToast = useToast();
 
+  useLapseToast();
   useTransactionDelivery((productId) => {
     const product = findProduct(productId);
     if (!product) return;

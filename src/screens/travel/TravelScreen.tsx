@@ -3,10 +3,13 @@ import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { CitySearch } from '../../components/CitySearch';
 import { PlusTag } from '../../components/PlusTag';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../config/theme';
 import { usePerkSwitches } from '../../hooks/plus/usePerkSwitches';
 import { usePlusGate } from '../../hooks/plus/usePlusGate';
@@ -14,6 +17,9 @@ import { useOwnUser } from '../../hooks/useAccount';
 import { useOperation } from '../../hooks/useOperation';
 import { useToast } from '../../hooks/useToast';
 import type { RootScreenProps } from '../../navigation/routeParams';
+import { SUGGESTED_CITIES } from './suggestedCities';
+
+type Destination = Pick<City, 'id' | 'name'>;
 
 export function TravelScreen({ navigation }: RootScreenProps<'Travel'>) {
   const { cityName } = useOwnUser();
@@ -21,12 +27,17 @@ export function TravelScreen({ navigation }: RootScreenProps<'Travel'>) {
   const requirePlus = usePlusGate();
   const showToast = useToast();
   const { run, isPending } = useOperation('startTravel');
+  const isBusy = isPending || switches.isPending;
 
-  async function startTravel(city: City) {
+  async function startTravel(city: Destination) {
     const outcome = await run({ cityId: city.id });
     if (!outcome.ok) return showToast(describeRefusal(outcome.refusal), 'error');
     showToast(`Welcome to ${city.name}`, 'success');
     if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function selectCity(city: Destination) {
+    requirePlus('travel', () => void startTravel(city));
   }
 
   return (
@@ -52,13 +63,26 @@ export function TravelScreen({ navigation }: RootScreenProps<'Travel'>) {
       </AppText>
       <CitySearch
         autoFocus={switches.travelCityName === null}
-        disabled={isPending || switches.isPending}
-        onSelect={(city) => requirePlus('travel', () => void startTravel(city))}
+        disabled={isBusy}
+        onSelect={selectCity}
       />
+      <SectionHeader title="Ideas" style={styles.ideas} />
+      <ChipRow>
+        {SUGGESTED_CITIES.map((city) => (
+          <Chip
+            key={city.id}
+            icon="plane"
+            label={city.name}
+            disabled={isBusy}
+            onPress={() => selectCity(city)}
+          />
+        ))}
+      </ChipRow>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.sm },
+  ideas: { marginTop: spacing.sm },
 });

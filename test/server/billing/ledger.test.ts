@@ -82,7 +82,7 @@ describe('pack refunds', () => {
     const buyer = await createBuyer();
     const payment = server.createPayment(buyer, FIVE_BOOSTS_ID);
     await server.sendFollowUp(payment, 'refund');
-    await server.redeemEvent(buyer, payment);
+    expect(await server.redeemEvent(buyer, payment)).toEqual({ isGranted: false });
     expect(await server.readBoostCredits(buyer)).toBe(0);
   });
 });
@@ -92,6 +92,16 @@ describe('subscriptions', () => {
     const buyer = await createBuyer();
     const { expiresAt } = await server.purchaseProduct(buyer);
     expect(await server.readEntitlement(buyer)).toMatchObject({ subscribed: true, expiresAt });
+  });
+
+  it('grants a resubscription that reuses the original transaction id of another account', async () => {
+    const [earlierBuyer, buyer] = await Promise.all([createBuyer(), createBuyer()]);
+    const earlierPayment = await server.purchaseProduct(earlierBuyer);
+    await server.sendFollowUp(earlierPayment, 'expiry');
+    const { originalTransactionId } = earlierPayment;
+    await server.redeemEvent(buyer, { ...server.createPayment(buyer), originalTransactionId });
+    expect(await server.readEntitlement(buyer)).toMatchObject({ subscribed: true });
+    expect(await server.readEntitlement(earlierBuyer)).toMatchObject({ subscribed: false });
   });
 
   it('keeps a new subscription that races the refund of an older one', async () => {

@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@daylit/domain/time';
+import { findCity } from '@daylit/functions/accounts/cities';
 import { describe, expect, it } from 'vitest';
 import { TOKYO } from '../../../dev/seed/cities';
+import { SUGGESTED_CITIES } from '../../../src/screens/travel/suggestedCities';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createBillingServer, PERIOD_MS, TOKYO_CITY_ID } from './billingFixtures';
 
@@ -110,6 +112,10 @@ describe('travel', () => {
     await server.sendFollowUp(payment, 'renewal');
     server.clock.advanceTime(2 * DAY_MS);
     expect(await server.readDeckIds(resident)).toEqual(isVisiting ? [member.id] : []);
+  });
+
+  it.each(SUGGESTED_CITIES)('knows the suggested city $name by its id', async ({ id, name }) => {
+    expect(await findCity(id)).toMatchObject({ name });
   });
 
   it('refuses an unknown city', async () => {
