@@ -13,6 +13,9 @@ export type ImageReference = z.infer<typeof imageReferenceSchema>;
 const ownImageKindSchema = imageKindSchema.exclude(['gamePhoto']);
 export type OwnImageKind = z.infer<typeof ownImageKindSchema>;
 
+const ownImageReferenceSchema = imageReferenceSchema.extend({ kind: ownImageKindSchema });
+export type OwnImageReference = z.infer<typeof ownImageReferenceSchema>;
+
 const prolongPhotoOperation = {
   router: 'api',
   access: 'active',
@@ -64,7 +67,7 @@ export const photoOperations = {
     router: 'api',
     access: 'active',
     rateLimit: limitPerMinute(60),
-    input: z.object({ kind: ownImageKindSchema, id: documentIdSchema }),
+    input: ownImageReferenceSchema,
     output: emptySchema,
   },
   getMemberAlbum: {

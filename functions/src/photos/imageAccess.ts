@@ -3,6 +3,7 @@ import type { StoredImage } from '@daylit/domain/model/photos';
 import { isPhotoLive } from '@daylit/domain/photos/photoLife';
 import { Refusal } from '@daylit/domain/refusal';
 import { compact, memoize } from 'es-toolkit';
+import { findGamePhoto } from '../chat/gamePhotos';
 import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { findVisibleCard, readPairState } from '../discovery/pairState';
@@ -50,7 +51,7 @@ async function findVisibleImage(
   readAccess: (ownerId: string) => Promise<ImageAccess>,
 ): Promise<StoredImage | undefined> {
   const { collections, userId, now } = context;
-  if (kind === 'gamePhoto') return undefined;
+  if (kind === 'gamePhoto') return findGamePhoto(context, id);
 
   if (kind === 'upload') {
     const upload = (await collections.uploads.doc(id).get()).data();

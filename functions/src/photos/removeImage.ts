@@ -1,15 +1,10 @@
-import type { OwnImageKind } from '@daylit/domain/contract/photos';
+import type { OwnImageReference } from '@daylit/domain/contract/photos';
 import type { FreshPhoto, Upload } from '@daylit/domain/model/photos';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { MemberContext, ServerContext } from '../core/context';
 import { commitOptimistically } from '../core/optimisticCommit';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
 import { purgeUnheldFiles, RECORD_HOLDER_ID, removeImageHolder } from './imageFiles';
-
-interface OwnImageReference {
-  kind: OwnImageKind;
-  id: string;
-}
 
 /** Succeeds without effect for an image that is already gone or is another member's. */
 export async function deleteOwnImage(context: MemberContext, reference: OwnImageReference) {

@@ -20,7 +20,11 @@ const GOOD_EXAMPLES: Example[] = [
   { label: 'Whole face', source: WELCOME_PORTRAITS.right },
 ];
 const POOR_EXAMPLES: Example[] = [
-  { label: 'Too dark', source: WELCOME_PORTRAITS.right, style: { opacity: 0.22 } },
+  {
+    label: 'Too far away',
+    source: WELCOME_PORTRAITS.right,
+    style: { transform: [{ scale: 0.3 }] },
+  },
   { label: 'Blurry', source: WELCOME_PORTRAITS.center, blurRadius: 4 },
   {
     label: 'Cut off',
@@ -89,7 +93,7 @@ const styles = StyleSheet.create({
     aspectRatio: 3 / 4,
     overflow: 'hidden',
     borderRadius: radii.photo,
-    backgroundColor: colors.purchasePage,
+    backgroundColor: colors.imagePlaceholder,
   },
   mark: {
     position: 'absolute',

@@ -110,12 +110,15 @@ export function LiveCamera({ settings, onSettingsChange, onCapture }: LiveCamera
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.md },
   countdown: {
-    width: 112,
-    height: 112,
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    width: 88,
+    height: 88,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.photoPill,
   },
-  seconds: { fontSize: 64, lineHeight: 76, fontWeight: '900' },
+  seconds: { fontSize: 52, lineHeight: 62, fontWeight: '900' },
 });

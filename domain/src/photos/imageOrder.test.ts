@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { getNextOrder, moveId, sortImagesByIds } from './imageOrder';
+
+const images = [
+  { id: 'a', order: 0 },
+  { id: 'b', order: 4 },
+  { id: 'c', order: 7 },
+];
+
+it('sorts unlisted images after the listed ones', () => {
+  const sortedImages = sortImagesByIds(images, ['c', 'deleted']);
+  expect(sortedImages.map(({ id }) => id)).toEqual(['c', 'a', 'b']);
+});
+
+it('orders a new image after the last one', () => {
+  expect(getNextOrder(images)).toBe(8);
+});
+
+it.each([
+  ['c', 0, ['c', 'a', 'b']],
+  ['a', 1, ['b', 'a', 'c']],
+])('moves %s to index %i', (id, toIndex, expectedIds) => {
+  expect(moveId(['a', 'b', 'c'], id, toIndex)).toEqual(expectedIds);
+});
