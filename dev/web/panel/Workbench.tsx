@@ -52,13 +52,13 @@ export function Workbench() {
             <InboxSection />
             <AccountsSection />
             <PushesSection userId={userId} onRestartApp={restartApp} />
+            <StoreSection userId={userId} />
           </div>
           <div>
             <DeviceSection onChange={returnToApp} />
             <ClockSection onRestartApp={restartApp} />
             <JobsSection />
             <CreditsSection userId={userId} />
-            <StoreSection userId={userId} />
           </div>
         </div>
       </aside>
