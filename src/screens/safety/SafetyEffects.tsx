@@ -1,3 +1,14 @@
+import { useDeferredReports, useSafetyRefusalToasts } from '../../hooks/safety/useDeferredReports';
+import { NoticeDialog } from './NoticeDialog';
+import { ReportConfirmation } from './ReportConfirmation';
+
 export function SafetyEffects() {
-  return null;
+  useDeferredReports();
+  useSafetyRefusalToasts();
+  return (
+    <>
+      <ReportConfirmation />
+      <NoticeDialog />
+    </>
+  );
 }

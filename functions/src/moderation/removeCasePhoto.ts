@@ -1,0 +1,63 @@
+import { Refusal } from '@daylit/domain/refusal';
+import { getGameSolutions, getMessages } from '../chat/collections';
+import { releaseGamePhoto } from '../chat/gamePhotos';
+import type { AccountContext, ServerContext } from '../core/context';
+import type { ParsedInput } from '../core/handlerTypes';
+import { commitOnce } from '../core/idempotency';
+import { updateIfUnchanged } from '../core/optimisticCommit';
+import { removeImage } from '../photos/removeImage';
+import { writeAnnouncement } from '../safety/notices';
+import { writeAuditEntry } from './auditLog';
+import { requireCase } from './caseAccess';
+
+type RemovalInput = ParsedInput<'removeCasePhoto'>;
+
+/** The photo leaves the profile and every game. The case keeps its copy, and stays open. */
+export async function removeCasePhoto(context: AccountContext, input: RemovalInput) {
+  const { reportId, imageId, note } = input;
+  // The removal comes first, so that a case never shows a photo as removed while it is live.
+  const {
+    report: { reportedId },
+    image: { kind, storagePath },
+  } = await requireCaseImage(context, input);
+  if (kind !== 'gamePhoto') await removeImage(context, { kind, id: imageId });
+  await removeFromGames(context, reportedId, storagePath);
+
+  return commitOnce(context, async (batch) => {
+    const { report, evidenceSnapshot, images, image } = await requireCaseImage(context, input);
+    if (image.isRemoved) throw new Refusal('casePhotoUnavailable');
+    updateIfUnchanged(batch, evidenceSnapshot, {
+      images: images.map((other) => (other === image ? { ...image, isRemoved: true } : other)),
+    });
+    writeAuditEntry(context, batch, { reportId, action: 'removePhoto', note });
+    writeAnnouncement(
+      context,
+      batch,
+      { userId: report.reportedId, sourceId: imageId },
+      { kind: 'photoRemoval' },
+    );
+    return {};
+  });
+}
+
+async function requireCaseImage(context: AccountContext, { reportId, imageId }: RemovalInput) {
+  const { report, evidenceSnapshot } = await requireCase(context, reportId);
+  const images = evidenceSnapshot.data()?.images ?? [];
+  const image = images.find(({ id }) => id === imageId);
+  if (!image) throw new Refusal('casePhotoUnavailable');
+  return { report, evidenceSnapshot, images, image };
+}
+
+async function removeFromGames(context: ServerContext, userId: string, storagePath: string) {
+  const solutions = await getGameSolutions(context).where('userId', '==', userId).get();
+  for (const solution of solutions.docs) {
+    const { photo } = solution.data();
+    if (photo?.storagePath !== storagePath) continue;
+    await releaseGamePhoto(context, photo, solution.id);
+    await context.firestore
+      .batch()
+      .update(solution.ref, { photo: null })
+      .update(getMessages(context).doc(solution.id), { 'payload.photo': null })
+      .commit();
+  }
+}

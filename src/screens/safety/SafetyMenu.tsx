@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { useBlockMember } from '../../hooks/safety/useBlockMember';
+import { ReportSheet } from './ReportSheet';
+
+type SafetyMenuProps = {
+  visible: boolean;
+  onClose: () => void;
+  userId: string;
+  name: string;
+  /** Called after a report or a block. */
+  onRemoved?: () => void;
+};
+
+/** Keep it mounted after `onClose`, because the report sheet opens as the menu closes. */
+export function SafetyMenu({ visible, onClose, userId, name, onRemoved }: SafetyMenuProps) {
+  const blockMember = useBlockMember();
+  const [isReporting, setIsReporting] = useState(false);
+
+  async function requestBlock() {
+    if (await blockMember({ userId, name })) onRemoved?.();
+  }
+
+  return (
+    <>
+      <ActionSheet
+        visible={visible}
+        onClose={onClose}
+        title={name}
+        actions={[
+          {
+            label: 'Report',
+            subtitle: 'Tell a moderator, and block them too',
+            icon: 'flag',
+            danger: true,
+            onPress: () => setIsReporting(true),
+          },
+          {
+            label: 'Block',
+            subtitle: 'You won’t see each other on Daylit',
+            icon: 'ban',
+            onPress: () => void requestBlock(),
+          },
+        ]}
+      />
+      <ReportSheet
+        visible={isReporting}
+        onClose={() => setIsReporting(false)}
+        userId={userId}
+        name={name}
+        onReported={onRemoved}
+      />
+    </>
+  );
+}
