@@ -28,7 +28,7 @@ export async function stageImageFiles(
   { card, thumbnail }: EncodedImage,
 ): Promise<void> {
   const mediaStore = requirePort(context, 'mediaStore');
-  await getEntryRef(context, storagePath).set({
+  await getEntryRef(context, storagePath).create({
     userId: context.userId,
     storagePath,
     holderIds: [],

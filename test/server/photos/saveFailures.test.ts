@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@daylit/domain/time';
 import { deleteMemberImages } from '@daylit/functions/photos/deleteMemberImages';
+import { DocumentReference } from 'firebase-admin/firestore';
 import { describe, expect, it, vi } from 'vitest';
 import type { TestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
@@ -11,9 +12,9 @@ function failNextCommit(server: TestServer, collectionId: string, { isApplied = 
   const batchSpy = vi.spyOn(server.firestore, 'batch').mockImplementation(() => {
     const batch = createBatch();
     const commitBatch = batch.commit.bind(batch);
-    const writeSpies = [vi.spyOn(batch, 'create'), vi.spyOn(batch, 'set')];
+    const createSpy = vi.spyOn(batch, 'create');
     batch.commit = async () => {
-      const writes = writeSpies.flatMap((spy) => spy.mock.calls);
+      const writes = createSpy.mock.calls;
       if (!writes.some(([ref]) => ref.parent.id === collectionId)) return commitBatch();
       batchSpy.mockRestore();
       if (isApplied) await commitBatch();
@@ -21,6 +22,12 @@ function failNextCommit(server: TestServer, collectionId: string, { isApplied = 
     };
     return batch;
   });
+}
+
+function failNextEntryWrite() {
+  vi.spyOn(DocumentReference.prototype, 'create').mockRejectedValueOnce(
+    new Error('Injected failure in create'),
+  );
 }
 
 describe.each([
@@ -47,7 +54,7 @@ describe.each([
   }
 
   describe.each([
-    ['the file entry', (server) => failNextCommit(server, 'imageFiles')],
+    ['the file entry', failNextEntryWrite],
     ['the card file', (server) => server.mediaStore.failNext('put')],
     ['the thumbnail', (server) => server.mediaStore.failNext('put', { afterCalls: 1 })],
     ['the record', (server) => failNextCommit(server, collectionId)],
