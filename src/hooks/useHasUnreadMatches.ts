@@ -1,3 +1,10 @@
+import { selectConversations } from '../store/conversations/conversationSelectors';
+import { useAppSelector } from '../store/hooks';
+import { useOwnUserId } from './useAccountSession';
+
 export function useHasUnreadMatches(): boolean {
-  return false;
+  const userId = useOwnUserId();
+  return useAppSelector((state) =>
+    selectConversations(state, userId).some((conversation) => conversation.isUnread),
+  );
 }

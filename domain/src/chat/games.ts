@@ -1,3 +1,4 @@
+import { shuffle } from 'es-toolkit';
 import { THIS_OR_THAT_PAIRS } from '../catalog/thisOrThatPairs';
 import { GAME_LIMITS } from '../limits/chat';
 import type { EarnedLevels } from '../model/earnedBadges';
@@ -22,6 +23,14 @@ export function getGameCost(
     return 'freeWithBadge';
   }
   return startedGames.includes(game) ? 'credit' : 'freeFirstRound';
+}
+
+/** Reorders the statements, which are distinct, so that position does not reveal the solution. */
+export function shuffleStatements(setup: GameSetup): GameSetup {
+  if (setup.game === 'thisOrThat') return setup;
+  const solution = setup.statements[setup.solutionIndex];
+  const statements = shuffle(setup.statements);
+  return { ...setup, statements, solutionIndex: statements.findIndex((text) => text === solution) };
 }
 
 export function getGameQuestions(setup: GameSetup): GamePayload['questions'] {

@@ -22,7 +22,7 @@ export async function answerGame(context: MemberContext, input: ParsedInput<'ans
     await notifyPeer(context, match, context.userId, {
       id: `answer-${input.messageId}`,
       kind: 'game',
-      body: `Answered your ${GAME_NAMES}. See how it went.`,
+      body: `Answered your ${GAME_NAMES[game]}. See how it went.`,
     });
   }
   return {};

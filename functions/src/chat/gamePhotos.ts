@@ -1,4 +1,4 @@
-import type { OwnImageKind } from '@daylit/domain/contract/photos';
+import type { OwnImageReference } from '@daylit/domain/contract/photos';
 import type { StoredImage } from '@daylit/domain/model/photos';
 import { isPhotoLive } from '@daylit/domain/photos/photoLife';
 import { Refusal } from '@daylit/domain/refusal';
@@ -8,11 +8,6 @@ import type { AccountContext, ServerContext } from '../core/context';
 import { addImageHolder, releaseImage } from '../photos/imageFiles';
 import { getGameSolutions } from './collections';
 import { isOwnActiveMatch, isPeerActive } from './conversationAccess';
-
-interface OwnImageReference {
-  kind: OwnImageKind;
-  id: string;
-}
 
 function getHolderId(messageId: string): string {
   return `game-${messageId}`;
