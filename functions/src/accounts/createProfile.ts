@@ -7,6 +7,7 @@ import type { AccountContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { commitOptimistically } from '../core/optimisticCommit';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
+import { applyRetainedSanctions } from '../safety/deletedMembers';
 import { requireVerifiedAccount } from '../signIn/authAccounts';
 import { resolveLocation } from './location';
 
@@ -49,6 +50,7 @@ export async function createProfile(context: AccountContext, input: ParsedInput<
     });
     batch.create(collections.balances.doc(userId), createBalance(userId, timeZone, now));
   });
+  await applyRetainedSanctions(context, userId);
   await syncMemberIndex(context, userId);
   return {};
 }

@@ -1,5 +1,6 @@
 import type { LocationChoice } from '@daylit/domain/contract/accounts';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { readDevicePosition } from '../../services/devicePosition';
 import { usePorts } from '../usePorts';
 
@@ -25,5 +26,12 @@ export function useDeviceLocator() {
     }
   }
 
-  return { locateDevice, isLocating, failure, dismissFailure: () => setFailure(null) };
+  const dismissFailure = () => setFailure(null);
+
+  function openSystemSettings() {
+    dismissFailure();
+    void Linking.openSettings();
+  }
+
+  return { locateDevice, isLocating, failure, dismissFailure, openSystemSettings };
 }

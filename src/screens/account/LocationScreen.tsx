@@ -35,7 +35,8 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
   const user = useOwnUser();
   const cityState = getManualCityState(user.manualCitySetAt, useServerTime());
   const { hasDevicePosition, checkDevicePosition } = useHasDevicePosition();
-  const { locateDevice, isLocating, failure, dismissFailure } = useDeviceLocator();
+  const { locateDevice, isLocating, failure, dismissFailure, openSystemSettings } =
+    useDeviceLocator();
   const { run: setLocation, isPending: isSaving } = useOperation('setLocation');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
@@ -90,7 +91,7 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
       footer={!isFollowingDevice && <ButtonStack actions={actions} />}
       contentStyle={styles.content}
     >
-      <LocatorFailureBanner failure={failure} />
+      <LocatorFailureBanner failure={failure} onOpenSettings={openSystemSettings} />
       {cityNotice ? <Banner icon="clock" text={cityNotice} /> : null}
       <LocationSummary title={user.cityName} text={describeSource()} />
       <Panel divided>

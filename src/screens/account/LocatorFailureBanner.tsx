@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { Banner } from '../../components/Banner';
 import type { LocatorFailure } from '../../hooks/account/useDeviceLocator';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,11 +8,9 @@ const FAILURE_TEXTS: Record<LocatorFailure, string> = {
   unavailable: 'Your phone couldn’t find you. Try again, or choose your city.',
 };
 
-const SETTINGS_ACTION = { label: 'Open settings', onPress: () => void Linking.openSettings() };
+type LocatorFailureBannerProps = { failure: LocatorFailure | null; onOpenSettings: () => void };
 
-type LocatorFailureBannerProps = { failure: LocatorFailure | null };
-
-export function LocatorFailureBanner({ failure }: LocatorFailureBannerProps) {
+export function LocatorFailureBanner({ failure, onOpenSettings }: LocatorFailureBannerProps) {
   const text = failure && FAILURE_TEXTS[failure];
   useAnnouncement(text);
   if (!text) return null;
@@ -21,7 +18,9 @@ export function LocatorFailureBanner({ failure }: LocatorFailureBannerProps) {
     <Banner
       tone="accent"
       text={text}
-      action={failure === 'blocked' ? SETTINGS_ACTION : undefined}
+      action={
+        failure === 'blocked' ? { label: 'Open settings', onPress: onOpenSettings } : undefined
+      }
     />
   );
 }

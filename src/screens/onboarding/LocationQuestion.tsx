@@ -11,7 +11,8 @@ import type { QuestionProps } from './onboardingSteps';
 
 export function LocationQuestion({ onDone }: QuestionProps) {
   const { draft, updateDraft } = useOnboardingDraft();
-  const { locateDevice, isLocating, failure, dismissFailure } = useDeviceLocator();
+  const { locateDevice, isLocating, failure, dismissFailure, openSystemSettings } =
+    useDeviceLocator();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   async function chooseDevicePosition() {
@@ -55,7 +56,7 @@ export function LocationQuestion({ onDone }: QuestionProps) {
         <Button key={action.label} variant={index === 0 ? 'primary' : 'link'} {...action} />
       ))}
     >
-      <LocatorFailureBanner failure={failure} />
+      <LocatorFailureBanner failure={failure} onOpenSettings={openSystemSettings} />
       <LocationSummary title={draft.location?.label} />
       <CitySheet
         visible={isSearchOpen}

@@ -1,12 +1,12 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { randomInt, randomUUID } from 'node:crypto';
 
 export const createEmailAddress = () => `${randomUUID().slice(0, 8)}@example.test`;
 
 export const createPhoneNumber = () => `+35191${randomInt(1e6, 1e7)}`;
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+export function pressButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 export function getField(page: Page, name: string) {
