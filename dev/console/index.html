@@ -8,5 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="/main.ts"></script>
   </body>
 </html>
