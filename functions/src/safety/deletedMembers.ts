@@ -2,6 +2,7 @@ import { SAFETY_LIMITS } from '@daylit/domain/limits/safety';
 import { compact, uniq } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import { iteratePages } from '../core/documents';
+import { createKeyedHash } from '../core/keyedHash';
 import { findAuthAccount } from '../signIn/authAccounts';
 import { getDeletedMembers, getReports, signalCaseChange } from './collections';
 import { getMemberToken, isMemberToken } from './memberTokens';

@@ -21,7 +21,7 @@ export const PRIVACY: DocumentContent = {
       heading: 'What other members see',
       paragraphs: [
         'Your name, age, gender, bio, badges, fresh photos with their dates, a rounded distance, and whether you’re visiting through travel mode. They never see your birth date, contact details, position, preferences or when you were last online.',
-        `Only your current matches can open your uploads. Links to photos expire within ${PHOTO_LIMITS.linkLifetimeMs / MINUTE_MS} minutes, though we can’t stop someone taking a screenshot.`,
+        `No member but a current match can open your uploads. Links to photos expire within ${PHOTO_LIMITS.linkLifetimeMs / MINUTE_MS} minutes, though we can’t stop someone taking a screenshot.`,
         'Someone learns that you liked them if you match, if you send a super like, or if they have Daylit Plus. Nobody is told that you passed on them, blocked them or reported them.',
       ],
     },
@@ -36,7 +36,7 @@ export const PRIVACY: DocumentContent = {
       heading: 'Your photos',
       paragraphs: [
         'We resize every photo and remove its hidden details, such as where it was taken. We don’t retouch photos or use face recognition. We keep a fingerprint of each file, so that it can’t be used again as a fresh photo.',
-        `An expired photo is deleted once it can no longer be recovered, which is ${formatDays(PHOTO_LIMITS.recoveryWindowMs)} after it expires at the latest.`,
+        `An expired photo is deleted once it can no longer be recovered, which is ${formatDays(PHOTO_LIMITS.recoveryWindowMs)} after it expires at the latest, unless a game or a report still holds it.`,
       ],
     },
     {
@@ -49,7 +49,8 @@ export const PRIVACY: DocumentContent = {
       heading: 'Messages and moderators',
       paragraphs: [
         'Messages are stored on our servers and are not end-to-end encrypted. Notifications never include their text.',
-        `Moderators see a conversation only when it’s reported. A report keeps a copy of the reported profile, its photos and the last ${SAFETY_LIMITS.evidenceMessageCount} messages between the two of you. Every moderator decision is logged.`,
+        `Moderators see a conversation only when it’s reported. A report keeps a copy of the reported profile, its photos and the last ${SAFETY_LIMITS.evidenceMessageCount} messages between the two of you. If you were matched, that includes the reported member’s uploads. Moderators aren’t shown who reported, though a name in a message stays as it was written.`,
+        `The copy is kept even if the member removes a photo, and is deleted ${formatDays(SAFETY_LIMITS.closedEvidenceRetentionMs)} after the case is closed. The report and the moderators’ decisions stay on record.`,
       ],
     },
     {

@@ -54,14 +54,14 @@ export const STANDARDS: DocumentContent = {
     {
       heading: 'Tell us when something is wrong',
       paragraphs: [
-        'You can report someone from their profile or your chat. Reporting also blocks them, and we never tell them who reported. You can block without reporting, too. Please don’t make reports that you know are untrue.',
+        'You can report someone from their card, their profile or your chat, even after it has ended. Reporting also blocks them, and we never tell them who reported. You can block without reporting, too. Please don’t make reports that you know are untrue.',
       ],
     },
     {
       heading: 'If a standard is broken',
       paragraphs: [
         `A moderator reviews each report; no penalty is automatic. They may remove a photo, give a warning, suspend an account for up to ${Math.max(...SAFETY_LIMITS.suspensionDays)} days or ban it. An upheld report also takes away the Respectful badge.`,
-        'If it happens to you, we tell you why. If you think we got it wrong, contact support: decisions can be reversed. Deleting your account and joining again doesn’t lift a suspension or a ban.',
+        'We tell the reporter when their report has been reviewed. If you get a penalty, we tell you why. If you think we got it wrong, contact support: decisions can be reversed. Deleting your account and joining again doesn’t lift a suspension or a ban.',
       ],
     },
   ],

@@ -1,6 +1,78 @@
+import type { Restriction } from '@daylit/domain/model/safety';
+import { format } from 'date-fns/format';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconDisc } from '../../components/IconDisc';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { spacing } from '../../config/theme';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useRestriction } from '../../hooks/safety/useNotices';
+import { useOwnUser } from '../../hooks/useAccount';
+import { usePorts } from '../../hooks/usePorts';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { ReasonPanel } from './ReasonPanel';
+
+function describeSuspension(restriction: Restriction | undefined): string {
+  const effects = 'your profile is hidden and you can’t send messages. Your matches are kept.';
+  if (restriction?.kind !== 'suspension') return `For now, ${effects}`;
+  return `It ends on ${format(restriction.endsAt, "d MMMM 'at' HH:mm")}. Until then, ${effects}`;
+}
 
 export function RestrictedScreen() {
-  return <Screen header={<ScreenHeader large title="Restricted" />}>{null}</Screen>;
+  const navigation = useRootNavigation();
+  const { supportEmail } = usePorts().appInfo;
+  const isBanned = useOwnUser().status === 'banned';
+  const restriction = useRestriction();
+  const signOut = useSignOut();
+
+  return (
+    <Screen scroll contentStyle={styles.content}>
+      <View style={styles.summary}>
+        <IconDisc
+          icon={isBanned ? 'ban' : 'hourglass-half'}
+          tone={isBanned ? 'danger' : 'gold'}
+          size={72}
+          glow
+        />
+        <AppText variant="title" align="center">
+          {isBanned ? 'Your account is banned' : 'Your account is suspended'}
+        </AppText>
+        <AppText tone="secondary" align="center">
+          {isBanned
+            ? 'A moderator found that you broke our community standards. Your profile is hidden and your matches have ended.'
+            : describeSuspension(restriction)}
+        </AppText>
+      </View>
+      {restriction && <ReasonPanel reason={restriction.reason} />}
+      <Panel divided>
+        <ListRow icon="envelope" title="Think we got it wrong?" subtitle={supportEmail} />
+        <ListRow
+          icon="handshake"
+          title="Community standards"
+          onPress={() => navigation.navigate('Document', { documentId: 'standards' })}
+        />
+      </Panel>
+      <Panel divided>
+        <ListRow
+          icon="arrow-right-from-bracket"
+          title="Sign out"
+          chevron={false}
+          onPress={() => void signOut()}
+        />
+        <ListRow
+          icon="trash-can"
+          title="Delete account"
+          danger
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Panel>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl },
+});
