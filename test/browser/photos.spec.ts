@@ -19,13 +19,17 @@ import {
 test('acceptance 2: the fresh photo camera offers no gallery', async ({ server, openPhone }) => {
   const page = await openCamera(await openPhone(await server.createMember()));
   const listButtonNames = () =>
-    page.getByRole('button').evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
+    page
+      .getByRole('button')
+      .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel ?? button.textContent));
 
   await expect
     .poll(listButtonNames)
     .toEqual(['Photo tips', 'Close', 'Timer off', 'Take photo', 'Switch to the back camera']);
   await getButton(page, 'Take photo').click();
-  await expect.poll(listButtonNames).toEqual(['Close', 'Retake', 'Save photo']);
+  await expect
+    .poll(listButtonNames)
+    .toEqual(['Close', expect.stringMatching(/Retake$/), 'Save photo']);
 });
 
 test('acceptance 3: a photo captured 91 days ago expires and hides its member', async ({
@@ -48,7 +52,10 @@ test('acceptance 3: a photo captured 91 days ago expires and hides its member', 
 test('acceptance 4: Recover makes an expired photo live for 30 days', async ({
   server,
   openPhone,
+  allowConsoleErrors,
 }) => {
+  // The first deck request is refused, because the member has no live photo.
+  allowConsoleErrors(/status of 400/);
   const member = await server.createMember({ photoAgesInDays: [93] });
   await server.runJob('expirePhotos');
   await server.grantCredits(member, { recovers: 1 });

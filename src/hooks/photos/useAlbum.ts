@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
 import { useOwnUserId } from '../useAccountSession';
 import { useOperationQuery } from '../useOperationQuery';
 import type { DisplayedImage } from '../../services/imageSources';
@@ -10,5 +12,11 @@ export function useAlbum(userId: string) {
   const { data, ...query } = useOperationQuery('getMemberAlbum', isOwnAlbum ? null : { userId });
   const isLocked = query.refusal?.code === 'albumLocked';
   const uploads: DisplayedImage[] | undefined = isOwnAlbum ? ownUploads : data?.uploads;
+
+  // On Android, a bitmap returns to the memory cache when the view that showed it unmounts.
+  useEffect(() => {
+    if (isLocked) void Image.clearMemoryCache();
+  }, [isLocked]);
+
   return { ...query, isLocked, uploads: isLocked ? undefined : uploads };
 }

@@ -87,7 +87,10 @@ describe('an album', () => {
     const pair = await createPairFixture();
     await pair.server.createMatch(pair.owner, pair.viewer);
 
-    await pair.server.call(pair[actor], operation, { userId: pair[target].id });
+    await pair.server.call(pair[actor], operation, {
+      userId: pair[target].id,
+      name: pair[target].name,
+    });
 
     await expectRefusal(pair.getAlbum(), 'albumLocked');
     expect(await pair.listLinkedKinds()).toEqual([]);
