@@ -68,7 +68,10 @@ export function createNotifications(): Notifications {
   }
 
   notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent((event) => Promise.resolve(event).then(handleEvent));
+  notifee.onBackgroundEvent((event) => {
+    handleEvent(event);
+    return Promise.resolve();
+  });
 
   return {
     displayMessage(message) {

@@ -5,7 +5,7 @@ import { renderApp } from './support/renderScreen';
 
 test.each([
   ['a visitor', 'Welcome', { userId: null }],
-  ['an account without a profile', 'Onboarding', { documents: {} }],
+  ['an account without a profile', 'OnboardingQuestion', { documents: {} }],
   ['a member', 'Tabs', {}],
   [
     'a suspended member',

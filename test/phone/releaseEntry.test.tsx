@@ -9,10 +9,11 @@ jest.mock('../../settings.json', () => require('./support/validSettings').VALID_
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.useFakeTimers();
 
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+const [name, getRoot] = registerComponent.mock.lastCall;
+
 test('index.js registers Daylit, which opens on the welcome screen', async () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
-  const [name, getRoot] = registerComponent.mock.lastCall;
   const Root = getRoot();
   render(<Root />);
   await act(() => jest.advanceTimersByTimeAsync(0));

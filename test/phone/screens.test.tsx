@@ -4,6 +4,8 @@ import { renderScreen } from './support/renderScreen';
 test.each([
   ['Tabs', { screen: 'Matches' }],
   ['Camera', undefined],
+  ['Paywall', { perk: 'incognito' }],
+  ['Store', undefined],
   ['Filters', undefined],
   ['EditProfile', undefined],
   ['Settings', undefined],
