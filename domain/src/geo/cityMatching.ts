@@ -1,7 +1,7 @@
 import { deburr, range, uniq } from 'es-toolkit';
 
 const NAME_WEIGHTS = { whole: 50, prefix: 1 };
-const ALIAS_WEIGHTS = { whole: 10, prefix: 0.05 };
+const ALIAS_WEIGHTS = { whole: 4, prefix: 0.05 };
 
 /** Name lists are packed into one string each, `|first|second|`, to keep the index small. */
 export interface CityTerms {

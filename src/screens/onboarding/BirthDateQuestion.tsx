@@ -74,7 +74,7 @@ export function BirthDateQuestion({ onDone }: QuestionProps) {
           value={fields.day}
           onChangeText={(text) => changeField('day', text, monthRef.current)}
           autoFocus={isFocused}
-          autoComplete="birthdate-day"
+          textContentType="birthdateDay"
           maxLength={2}
           style={styles.shortField}
         />
@@ -85,7 +85,7 @@ export function BirthDateQuestion({ onDone }: QuestionProps) {
           placeholder="MM"
           value={fields.month}
           onChangeText={(text) => changeField('month', text, yearRef.current)}
-          autoComplete="birthdate-month"
+          textContentType="birthdateMonth"
           maxLength={2}
           style={styles.shortField}
         />
@@ -96,7 +96,7 @@ export function BirthDateQuestion({ onDone }: QuestionProps) {
           placeholder="YYYY"
           value={fields.year}
           onChangeText={(text) => changeField('year', text)}
-          autoComplete="birthdate-year"
+          textContentType="birthdateYear"
           maxLength={4}
           style={styles.yearField}
         />

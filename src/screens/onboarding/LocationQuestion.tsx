@@ -1,6 +1,8 @@
 import type { City } from '@daylit/domain/contract/accounts';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
 import { useDeviceLocator } from '../../hooks/account/useDeviceLocator';
 import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
 import { CitySheet } from '../account/CitySheet';
@@ -42,10 +44,8 @@ export function LocationQuestion({ onDone }: QuestionProps) {
     icon: 'magnifying-glass',
     onPress: () => setIsSearchOpen(true),
   } as const;
-  const actions = [
-    ...(draft.location ? [{ label: 'Continue', onPress: onDone }] : []),
-    ...(failure ? [cityAction, deviceAction] : [deviceAction, cityAction]),
-  ];
+  const choiceActions = failure ? [cityAction, deviceAction] : [deviceAction, cityAction];
+  const actions = draft.location ? [{ label: 'Continue', onPress: onDone }] : choiceActions;
 
   return (
     <OnboardingPage
@@ -57,7 +57,24 @@ export function LocationQuestion({ onDone }: QuestionProps) {
       ))}
     >
       <LocatorFailureBanner failure={failure} onOpenSettings={openSystemSettings} />
-      <LocationSummary title={draft.location?.label} />
+      {draft.location && (
+        <Panel divided>
+          <ListRow
+            icon="check"
+            iconTone="success"
+            title={draft.location.label}
+            right={
+              <Button
+                variant="link"
+                label="Change"
+                accessibilityLabel="Change location"
+                onPress={() => updateDraft({ location: null })}
+              />
+            }
+          />
+        </Panel>
+      )}
+      <LocationSummary />
       <CitySheet
         visible={isSearchOpen}
         onClose={() => setIsSearchOpen(false)}

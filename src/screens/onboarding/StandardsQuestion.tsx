@@ -7,7 +7,11 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { OnboardingPage } from './OnboardingPage';
 
 const STANDARD_SUMMARIES = [
-  { icon: 'sun', title: 'Be yourself, as you are today', subtitle: 'Your own name, age and face.' },
+  {
+    icon: 'face-smile',
+    title: 'Be yourself, as you are today',
+    subtitle: 'Your own name, age and face.',
+  },
   {
     icon: 'heart',
     title: 'Be kind',

@@ -67,7 +67,7 @@ export function PortraitFan() {
 }
 
 const styles = StyleSheet.create({
-  fan: { flexGrow: 1, minHeight: 110, alignItems: 'center', justifyContent: 'center' },
+  fan: { flexGrow: 1, minHeight: 80, alignItems: 'center', justifyContent: 'center' },
   card: {
     position: 'absolute',
     borderRadius: radii.card,
