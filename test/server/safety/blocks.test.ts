@@ -1,0 +1,74 @@
+import { expect, it } from 'vitest';
+import { expectRefusal } from '../../support/expectRefusal';
+import { readDeckIds } from '../discovery/discoveryHelpers';
+import { createPair, readReports } from './safetyFixtures';
+
+function blockTarget({ server, reporter, target }, callOptions = {}) {
+  return server.call(reporter, 'blockMember', { userId: target.id, name: 'Declan' }, callOptions);
+}
+
+function unblockTarget({ server, reporter, target }) {
+  return server.call(reporter, 'unblockMember', { userId: target.id });
+}
+
+async function readBlockList({ server, reporter }) {
+  return (await server.call(reporter, 'listBlockedMembers')).members;
+}
+
+function readBothDecks({ server, reporter, target }) {
+  return Promise.all([readDeckIds(server, reporter), readDeckIds(server, target)]);
+}
+
+it('hides both members from each other, without a report', async () => {
+  const pair = await createPair();
+  await blockTarget(pair);
+  expect(await readBothDecks(pair)).toEqual([[], []]);
+  expect(await readReports(pair.server)).toEqual([]);
+});
+
+it('shows both members again after an unblock', async () => {
+  const pair = await createPair();
+  await blockTarget(pair);
+  await unblockTarget(pair);
+  expect(await readBothDecks(pair)).toEqual([[pair.target.id], [pair.reporter.id]]);
+});
+
+it('keeps the other member’s block after an unblock', async () => {
+  const pair = await createPair();
+  await blockTarget(pair);
+  await blockTarget({ ...pair, reporter: pair.target, target: pair.reporter });
+  await unblockTarget(pair);
+  expect(await readBothDecks(pair)).toEqual([[], []]);
+});
+
+it('ends the match, and does not restore it on an unblock', async () => {
+  const pair = await createPair();
+  const matchId = await pair.server.createMatch(pair.reporter, pair.target);
+  await blockTarget(pair);
+  await unblockTarget(pair);
+  expect(await pair.server.readDocument(`matches/${matchId}`)).toMatchObject({
+    state: 'unmatched',
+    listedFor: [pair.target.id],
+  });
+});
+
+it('ignores a block that is replayed after the unblock', async () => {
+  const pair = await createPair();
+  await blockTarget(pair, { operationId: 'first-block' });
+  await unblockTarget(pair);
+  await blockTarget(pair, { operationId: 'first-block' });
+  expect(await readBlockList(pair)).toEqual([]);
+});
+
+it('lists an unknown id exactly as it lists a member', async () => {
+  const pair = await createPair();
+  await blockTarget(pair);
+  await blockTarget({ ...pair, target: { id: 'unknown' } });
+  const [first, second] = await readBlockList(pair);
+  expect(first).toEqual({ ...second, userId: first.userId });
+});
+
+it('refuses a block of oneself', async () => {
+  const pair = await createPair();
+  await expectRefusal(blockTarget({ ...pair, target: pair.reporter }), 'memberUnavailable');
+});

@@ -1,0 +1,274 @@
+import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
+import { describe, expect, it, vi } from 'vitest';
+import { createModerator } from '../../support/createModerator';
+import { expectRefusal } from '../../support/expectRefusal';
+import { readDeckIds } from '../discovery/discoveryHelpers';
+import {
+  BAN,
+  createCase,
+  decideCase,
+  DISMISS,
+  fileReport,
+  getCase,
+  readNotices,
+  readStatus,
+  reverseDecision,
+  SUSPEND,
+  WARN,
+} from './safetyFixtures';
+
+/** A case whose target is matched with a third member. */
+async function createCaseWithPeer() {
+  const fixture = await createCase();
+  const peer = await fixture.server.createMember();
+  const matchId = await fixture.server.createMatch(fixture.target, peer);
+  return { ...fixture, peer, matchId };
+}
+
+async function readMatchState({ server, matchId }) {
+  return (await server.readDocument(`matches/${matchId}`)).state;
+}
+
+describe('a decision', () => {
+  it('is made once when two moderators decide at the same time', async () => {
+    const fixture = await createCase();
+    const moderator = await createModerator(fixture.server);
+    const outcomes = await Promise.allSettled([
+      decideCase(fixture, BAN),
+      decideCase({ ...fixture, moderator }, DISMISS),
+    ]);
+    const refusals = outcomes.filter(({ status }) => status === 'rejected');
+    expect(refusals).toMatchObject([{ reason: { data: { code: 'caseAlreadyDecided' } } }]);
+    const isBanned = outcomes[0].status === 'fulfilled';
+    expect(await getCase(fixture)).toMatchObject({
+      memberStatus: isBanned ? 'banned' : 'active',
+      auditRows: [{ action: isBanned ? 'ban' : 'dismiss' }],
+    });
+  });
+
+  it('is logged with its moderator and note', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, WARN);
+    const { items } = await fixture.server.call(fixture.moderator, 'listAuditLog', {
+      cursor: null,
+    });
+    expect(items).toMatchObject([
+      { action: 'warn', moderatorEmail: fixture.moderator.email, note: 'Declan was rude to Maya.' },
+    ]);
+  });
+
+  it('appears in the history of the member’s next case', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, WARN);
+    const { history } = await getCase({ ...fixture, reportId: await fileReport(fixture) });
+    expect(history).toMatchObject([{ id: fixture.reportId, decision: { action: 'warn' } }]);
+  });
+
+  it('tells only the reporter about a dismissal', async () => {
+    const fixture = await createCase();
+    const { server, reporter, target } = fixture;
+    await decideCase(fixture, DISMISS);
+    expect(await readNotices(server, reporter)).toMatchObject([
+      { kind: 'reportReview', isUpheld: false },
+    ]);
+    expect(await readNotices(server, target)).toEqual([]);
+    expect(server.mail.sent).toEqual([]);
+  });
+
+  it('is completed by the job when its enforcement was interrupted', async () => {
+    const fixture = await createCase();
+    const { server, target } = fixture;
+    vi.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce(new Error('Interrupted'));
+    await expect(decideCase(fixture, BAN)).rejects.toThrow('Interrupted');
+    server.clock.advanceTime(HOUR_MS);
+    await server.runJob('resumeEnforcement');
+    expect(await readStatus(server, target)).toBe('banned');
+  });
+});
+
+describe('a warning', () => {
+  async function createWarning() {
+    const fixture = await createCase();
+    await decideCase(fixture, WARN);
+    const [notice] = await readNotices(fixture.server, fixture.target);
+    return { ...fixture, notice };
+  }
+
+  it('gives its reason, and nothing about the reporter or the moderator', async () => {
+    const { server, target, notice } = await createWarning();
+    expect(notice).toEqual({
+      id: notice.id,
+      userId: target.id,
+      kind: 'warning',
+      reason: 'harassment',
+      createdAt: server.clock.getTime(),
+    });
+  });
+
+  it.each([
+    { title: 'is deleted when its owner acknowledges it', caller: 'target', expected: 0 },
+    { title: 'stays when another member acknowledges it', caller: 'reporter', expected: 1 },
+  ])('$title', async ({ caller, expected }) => {
+    const fixture = await createWarning();
+    await fixture.server.call(fixture[caller], 'acknowledgeNotice', {
+      noticeId: fixture.notice.id,
+    });
+    expect(await readNotices(fixture.server, fixture.target)).toHaveLength(expected);
+  });
+});
+
+describe('a suspension', () => {
+  async function readStatusAfter({ server, target }, durationMs) {
+    server.clock.advanceTime(durationMs);
+    await server.runJob('liftSuspensions');
+    return readStatus(server, target);
+  }
+
+  it('hides the member', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, SUSPEND);
+    const viewer = await fixture.server.createMember();
+    expect(await readDeckIds(fixture.server, viewer)).toEqual([fixture.reporter.id]);
+  });
+
+  it('keeps the member’s matches', async () => {
+    const fixture = await createCaseWithPeer();
+    await decideCase(fixture, SUSPEND);
+    expect(await readMatchState(fixture)).toBe('active');
+  });
+
+  it('lifts at its end, and not before', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, SUSPEND);
+    expect(await readStatusAfter(fixture, 7 * DAY_MS - 1)).toBe('suspended');
+    expect(await readStatusAfter(fixture, 1)).toBe('active');
+  });
+
+  it('cannot be acknowledged away', async () => {
+    const fixture = await createCase();
+    const { server, target } = fixture;
+    await decideCase(fixture, SUSPEND);
+    const notices = await readNotices(server, target);
+    await server.call(target, 'acknowledgeNotice', { noticeId: notices[0].id });
+    expect(await readNotices(server, target)).toEqual(notices);
+  });
+
+  it('does not replace or lift an earlier ban', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, BAN);
+    await decideCase({ ...fixture, reportId: await fileReport(fixture) }, SUSPEND);
+    expect(await readStatusAfter(fixture, 7 * DAY_MS)).toBe('banned');
+  });
+
+  it('must last 1, 7 or 30 days', async () => {
+    await expectRefusal(decideCase(await createCase(), { ...SUSPEND, days: 2 }), 'invalidInput');
+  });
+});
+
+describe('a ban', () => {
+  it('refuses the member’s very next request', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, BAN);
+    await expectRefusal(readDeckIds(fixture.server, fixture.target), 'accountBanned');
+  });
+
+  it('ends the member’s matches, and a reversal does not restore them', async () => {
+    const fixture = await createCaseWithPeer();
+    await decideCase(fixture, BAN);
+    await reverseDecision(fixture);
+    expect(await readMatchState(fixture)).toBe('unmatched');
+  });
+});
+
+describe('a reversal', () => {
+  it.each([WARN, SUSPEND, BAN])('undoes the action $action', async (verdict) => {
+    const fixture = await createCase();
+    await decideCase(fixture, verdict);
+    await reverseDecision(fixture);
+    expect(await readStatus(fixture.server, fixture.target)).toBe('active');
+    expect(await readNotices(fixture.server, fixture.target)).toMatchObject([{ kind: 'reversal' }]);
+  });
+
+  it('is refused for a dismissed case', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, DISMISS);
+    await expectRefusal(reverseDecision(fixture), 'noSanctionToReverse');
+  });
+});
+
+describe('the sanction e-mail', () => {
+  it('gives the reason, the local end time and the support address', async () => {
+    const fixture = await createCase({}, { timeZone: 'Asia/Tokyo' });
+    const { server, target } = fixture;
+    server.clock.setTime(Date.UTC(2040, 0, 1, 20));
+    await decideCase(fixture, SUSPEND);
+    const [{ to, body }] = server.mail.sent;
+    expect(to).toBe(target.email);
+    expect(body).toContain('Reason: Harassment');
+    expect(body).toMatch(/until 9 January 2040.+05:00/);
+    expect(body).toContain(server.context.settings.supportEmail);
+  });
+
+  it('quotes neither the report nor the note', async () => {
+    const fixture = await createCase({ text: '<b>He asked where I swim</b>' });
+    await decideCase(fixture, BAN);
+    expect(fixture.server.mail.sent[0].body).not.toMatch(/swim|Maya/);
+  });
+
+  it('is sent once when the decision is replayed', async () => {
+    const fixture = await createCase();
+    await decideCase(fixture, BAN, { operationId: 'first-decision' });
+    await decideCase(fixture, BAN, { operationId: 'first-decision' });
+    expect(fixture.server.mail.sent).toHaveLength(1);
+  });
+
+  it('is sent by the job when the mail server failed', async () => {
+    const fixture = await createCase();
+    const { server } = fixture;
+    server.mail.failNext('send');
+    await decideCase(fixture, BAN);
+    server.clock.advanceTime(HOUR_MS);
+    await server.runJob('resumeEnforcement');
+    expect(server.mail.sent).toMatchObject([{ subject: 'Your Daylit account has been banned' }]);
+  });
+});
+
+describe('a photo removal', () => {
+  function removePhoto({ server, moderator, reportId }, imageId) {
+    return server.call(moderator, 'removeCasePhoto', { reportId, imageId, note: 'Not him.' });
+  }
+
+  it('takes the photo off the profile and tells its owner', async () => {
+    const fixture = await createCase();
+    const { server, target } = fixture;
+    await removePhoto(fixture, target.photoIds[0]);
+    expect((await server.readDocument(`cards/${target.id}`)).photos).toEqual([]);
+    expect(await readNotices(server, target)).toMatchObject([{ kind: 'photoRemoval' }]);
+  });
+
+  it('leaves the case open, with its copy and a log entry', async () => {
+    const fixture = await createCase();
+    await removePhoto(fixture, fixture.target.photoIds[0]);
+    expect(await getCase(fixture)).toMatchObject({
+      summary: { state: 'open' },
+      evidence: { images: [{ isRemoved: true }] },
+      auditRows: [{ action: 'removePhoto' }],
+    });
+  });
+
+  it('takes the photo out of games with other matches', async () => {
+    const fixture = await createCaseWithPeer();
+    const { server, target, peer, matchId } = fixture;
+    const photo = { kind: 'freshPhoto', id: target.photoIds[0] };
+    const setup = { game: 'guessStory', photo, statements: ['A', 'B', 'C'], solutionIndex: 0 };
+    const game = await server.call(target, 'startGame', { matchId, setup, canSpendCredit: false });
+    await removePhoto(fixture, photo.id);
+    const images = [{ kind: 'gamePhoto', id: game.messageId }];
+    expect(await server.call(peer, 'renewImageLinks', { images })).toEqual({ images: [] });
+  });
+
+  it('is refused for an image that is not in the evidence', async () => {
+    const fixture = await createCase({}, { uploadCount: 1 });
+    await expectRefusal(removePhoto(fixture, fixture.target.uploadIds[0]), 'casePhotoUnavailable');
+  });
+});
