@@ -21,6 +21,7 @@ const ALLOWED_ACTORS = {
   earnedBadges: OWNER_READS,
   boosts: OWNER_READS,
   notices: OWNER_READS,
+  readMarkers: OWNER_READS,
   uploads: MATCH_READS,
   messages: MATCH_READS,
   matches: { get: ['owner', 'match', 'exMatch'], list: ['owner', 'match', 'exMatch'] },

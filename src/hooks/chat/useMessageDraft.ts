@@ -1,4 +1,5 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
+import { isAbusive } from '@daylit/domain/safety/wordFilter';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
@@ -7,12 +8,21 @@ import { memberRemoved } from '../../store/memberRemoved';
 import { chatDraftChanged } from '../../store/slices/conversationsSlice';
 import { outboxItemQueued } from '../../store/slices/outboxSlice';
 import { useActionListener } from '../useActionListener';
+import { useConfirm, type ConfirmOptions } from '../useConfirm';
 
 const SAVE_DELAY_MS = 300;
+const ABUSE_WARNING: ConfirmOptions = {
+  title: 'Are you sure?',
+  message: 'This could come across as hurtful, and may break our community standards.',
+  confirmLabel: 'Send anyway',
+  cancelLabel: 'Edit message',
+  destructive: true,
+};
 
 /** The composer's text. It is saved after a pause, so a keystroke does not write to storage. */
 export function useMessageDraft(matchId: string) {
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const savedText = useAppSelector((state) => state.conversations.drafts[matchId]);
   const [text, setText] = useState(savedText ?? '');
   const saveDraft = useMemo(
@@ -41,12 +51,11 @@ export function useMessageDraft(matchId: string) {
     saveDraft(nextText);
   }
 
-  /** Resolves to false when the member chose to keep editing. */
-  async function sendDraft(): Promise<boolean> {
+  async function sendDraft() {
+    if (isAbusive(message) && !(await confirm(ABUSE_WARNING))) return;
     dispatch(outboxItemQueued({ type: 'writeMessage', input: { matchId, text: message } }));
     changeText('');
     saveDraft.flush();
-    return true;
   }
 
   return { text, changeText, remainingLength, canSend, sendDraft };

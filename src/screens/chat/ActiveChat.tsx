@@ -20,9 +20,9 @@ import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { buildTimeline } from './timeline';
 
-type ActiveChatProps = { match: Match; peerId: string };
+type ActiveChatProps = { match: Match; peerId: string; onReport: (peerName: string) => void };
 
-export function ActiveChat({ match, peerId }: ActiveChatProps) {
+export function ActiveChat({ match, peerId, onReport }: ActiveChatProps) {
   const user = useOwnUser();
   const peer = useMatchPeer(match.id);
   const { history, olderPageStatus, loadOlderPage } = useMessageHistory(match.id);
@@ -63,7 +63,9 @@ export function ActiveChat({ match, peerId }: ActiveChatProps) {
   return (
     <Screen
       padded={false}
-      header={<ChatHeader match={match} peerId={peerId} peer={peer} />}
+      header={
+        <ChatHeader match={match} peerId={peerId} peer={peer} onReport={() => onReport(peerName)} />
+      }
       footer={footer}
     >
       {rows.length > 0 ? (

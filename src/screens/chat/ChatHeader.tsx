@@ -17,9 +17,10 @@ type ChatHeaderProps = {
   match: Match;
   peerId: string;
   peer: MatchPeer | undefined;
+  onReport: () => void;
 };
 
-export function ChatHeader({ match, peerId, peer }: ChatHeaderProps) {
+export function ChatHeader({ match, peerId, peer, onReport }: ChatHeaderProps) {
   const navigation = useRootNavigation();
   const now = useServerTime();
   const isOnline = useIsOnline();
@@ -38,6 +39,7 @@ export function ChatHeader({ match, peerId, peer }: ChatHeaderProps) {
             name={name}
             onOpenProfile={openProfile}
             onOpenAlbum={openAlbum}
+            onReport={onReport}
           />
         </>
       }

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useChatMatch } from '../../hooks/chat/useChatMatch';
 import { useCloseOnRemoval } from '../../hooks/chat/useCloseOnRemoval';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../navigation/routeParams';
+import { ReportSheet } from '../safety/ReportSheet';
 import { ActiveChat } from './ActiveChat';
 import { ChatLoadingState } from './ChatLoadingState';
 import { EndedChat } from './EndedChat';
@@ -16,13 +18,32 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
 function ChatContent({ matchId }: { matchId: string }) {
   const navigation = useRootNavigation();
   const { match, peerId, hasEnded } = useChatMatch(matchId);
+  const [report, setReport] = useState({ isOpen: false, peerName: '' });
+  const openReport = (peerName: string) => setReport({ isOpen: true, peerName });
   useCloseOnRemoval(peerId);
 
-  if (hasEnded) return <EndedChat matchId={matchId} peerId={peerId} match={match ?? null} />;
-  if (match) return <ActiveChat match={match} peerId={peerId} />;
+  if (match === undefined && !hasEnded) {
+    return (
+      <Screen scroll header={<ScreenHeader onBack={() => navigation.goBack()} />}>
+        <ChatLoadingState />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen scroll header={<ScreenHeader onBack={() => navigation.goBack()} />}>
-      <ChatLoadingState />
-    </Screen>
+    <>
+      {match && !hasEnded ? (
+        <ActiveChat match={match} peerId={peerId} onReport={openReport} />
+      ) : (
+        <EndedChat matchId={matchId} peerId={peerId} match={match ?? null} onReport={openReport} />
+      )}
+      {/* Rendered here, so that a half-written report survives an unmatch by the peer. */}
+      <ReportSheet
+        visible={report.isOpen}
+        onClose={() => setReport({ ...report, isOpen: false })}
+        userId={peerId}
+        name={report.peerName}
+      />
+    </>
   );
 }

@@ -21,6 +21,7 @@ type EndedChatProps = {
   peerId: string;
   /** Null when the conversation is no longer in the member's Matches. */
   match: Match | null;
+  onReport: (peerName: string) => void;
 };
 
 function describeEnding(match: Match | null): string {
@@ -31,10 +32,10 @@ function describeEnding(match: Match | null): string {
 }
 
 /** The same for an unmatch, a block, a ban and a deleted account. */
-export function EndedChat({ matchId, peerId, match }: EndedChatProps) {
+export function EndedChat({ matchId, peerId, match, onReport }: EndedChatProps) {
   const navigation = useRootNavigation();
   const now = useServerTime();
-  const name = useCachedPeer(matchId)?.name;
+  const name = useCachedPeer(matchId)?.name ?? UNKNOWN_FORMER_PEER_NAME;
   const removeConversation = useUnmatch(peerId, {
     title: 'Remove this conversation?',
     message: 'You won’t be able to report it from Matches afterwards.',
@@ -43,11 +44,14 @@ export function EndedChat({ matchId, peerId, match }: EndedChatProps) {
   const goBack = () => navigation.goBack();
 
   const actions: ButtonProps[] = match
-    ? [{ label: 'Remove from Matches', variant: 'link', onPress: removeConversation }]
+    ? [
+        { label: 'Report', icon: 'flag', variant: 'secondary', onPress: () => onReport(name) },
+        { label: 'Remove from Matches', variant: 'link', onPress: removeConversation },
+      ]
     : [{ label: 'Go back', variant: 'secondary', onPress: goBack }];
 
   const header = (
-    <ScreenHeader title={name ?? UNKNOWN_FORMER_PEER_NAME} onBack={goBack}>
+    <ScreenHeader title={name} onBack={goBack}>
       {match && (
         <AppText variant="caption" tone="secondary">
           {describeMatchDate(match.createdAt, now)}
@@ -60,7 +64,6 @@ export function EndedChat({ matchId, peerId, match }: EndedChatProps) {
     <Screen scroll header={header}>
       <EmptyState
         icon="comment-slash"
-        tone="accent"
         title="This conversation has ended"
         text={describeEnding(match)}
         actions={actions}
