@@ -43,6 +43,7 @@ function scrollToHeading(page, name) {
 test('deck, profile and match', async ({ server, openPhone }) => {
   const sam = await server.createMember(SAM);
   const [maya] = await createRankedMembers(server, MAYA, 'Inês');
+  await server.collections.users.doc(maya.id).update({ lastActiveAt: Date.now() });
   await grantEarnedBadges(server, maya, ['active', 'respectful']);
   await server.call(maya, 'sendSwipe', { toId: sam.id, kind: 'like' });
   const page = await openPhone(sam);

@@ -8,6 +8,7 @@ import { useSwipe } from '../../hooks/discover/useSwipe';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsHostFocused } from '../../hooks/useIsHostFocused';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { SafetyMenu } from '../safety/SafetyMenu';
 import { CardStack } from './CardStack';
 import { DeckActions } from './DeckActions';
 import { DeckPlaceholder } from './DeckPlaceholder';
@@ -47,6 +48,15 @@ export function DiscoverScreen() {
         <DeckActions
           hasCard={topCard !== undefined}
           onSwipe={(kind) => topCard && swipeCard(topCard, kind)}
+        />
+      )}
+      {safetyMenu && (
+        <SafetyMenu
+          key={safetyMenu.card.id}
+          visible={safetyMenu.isVisible}
+          userId={safetyMenu.card.id}
+          name={safetyMenu.card.name}
+          onClose={() => setSafetyMenu({ ...safetyMenu, isVisible: false })}
         />
       )}
     </Screen>

@@ -1,9 +1,11 @@
 import { DISCOVERY_LIMITS } from '@daylit/domain/limits/discovery';
-import { isEqual } from 'es-toolkit';
+import { SEEKING_LABELS } from '@daylit/domain/profile/genderLabels';
+import { isEqual, omit } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { PreferenceSliders } from '../../components/PreferenceSliders';
 import { Screen } from '../../components/Screen';
@@ -18,7 +20,8 @@ import { TravelRow } from '../travel/TravelRow';
 import { PreferredBadges } from './PreferredBadges';
 
 export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
-  const { hard, ...savedPrefs } = useOwnUser().prefs;
+  const user = useOwnUser();
+  const savedPrefs = omit(user.prefs, ['hard']);
   const { hasHardFilters } = usePerkSwitches();
   const saveProfile = useSaveProfile();
   const [prefs, setPrefs] = useState(savedPrefs);
@@ -64,6 +67,14 @@ export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
       <Panel divided>
         <HardFilterRow />
         <TravelRow />
+      </Panel>
+      <Panel divided>
+        <ListRow
+          icon="user-group"
+          title="Who you want to see"
+          subtitle={user.seeking.map((gender) => SEEKING_LABELS[gender]).join(', ')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       </Panel>
     </Screen>
   );

@@ -14,6 +14,7 @@ import { useSwipe } from '../../hooks/discover/useSwipe';
 import { useSwipeListener } from '../../hooks/discover/useSwipeListener';
 import type { RootScreenProps } from '../../navigation/routeParams';
 import { SwipeButtons } from '../discover/SwipeButtons';
+import { SafetyMenu } from '../safety/SafetyMenu';
 import { ProfileDetails } from './ProfileDetails';
 
 export function ProfileViewScreen({ navigation, route }: RootScreenProps<'ProfileView'>) {
@@ -21,7 +22,8 @@ export function ProfileViewScreen({ navigation, route }: RootScreenProps<'Profil
   const profile = useMemberProfile(userId, route.params.card);
   const { card, matchId, canSwipe, isOwnProfile } = profile;
   const swipeCard = useSwipe();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  // The menu keeps its own copy of the name, so a report survives the profile becoming hidden.
+  const [safetyMenu, setSafetyMenu] = useState({ name: '', isVisible: false });
   const closeScreen = () => navigation.goBack();
   useSwipeListener(userId, closeScreen);
 
@@ -64,7 +66,7 @@ export function ProfileViewScreen({ navigation, route }: RootScreenProps<'Profil
     <IconButton
       icon="ellipsis"
       label={`Report or block ${card.name}`}
-      onPress={() => setIsMenuVisible(true)}
+      onPress={() => setSafetyMenu({ name: card.name, isVisible: true })}
     />
   );
   return (
@@ -80,6 +82,13 @@ export function ProfileViewScreen({ navigation, route }: RootScreenProps<'Profil
       footer={renderFooter()}
     >
       {renderContent()}
+      <SafetyMenu
+        visible={safetyMenu.isVisible}
+        userId={userId}
+        name={safetyMenu.name}
+        onClose={() => setSafetyMenu({ ...safetyMenu, isVisible: false })}
+        onRemoved={() => navigation.popToTop()}
+      />
     </Screen>
   );
 }

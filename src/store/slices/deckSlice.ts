@@ -103,7 +103,7 @@ export const deckSlice = createSlice({
       state.cards = mergeCards(state.cards, payload);
       state.settings = payload.settings;
       state.isExhausted = payload.cards.length < DISCOVERY_LIMITS.deckSize;
-      // The server offers a hidden member again after an unblock, or a rewind on another device.
+      // The server offers a hidden member again after an unblock or a rewind on another device.
       const cardIds = state.cards.map((card) => card.id);
       state.hiddenIds = difference(state.hiddenIds, cardIds);
     },
@@ -132,6 +132,8 @@ export const deckSlice = createSlice({
       })
       .addCase(outboxItemDelivered, (state, { payload: item }) => {
         if (item.type === 'sendSwipe') applySwipeDelivery(state, item.id, item.result.matchId);
+        if (item.type === 'unblockMember')
+          state.hiddenIds = without(state.hiddenIds, item.input.userId);
         if (item.type !== 'rewindSwipe') return;
         if (item.result.card === null) hideMember(state, item.result.toId);
         else if (!item.input.toId) restoreCard(state, item.result.card);

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { sortBy } from 'es-toolkit';
 
 type DeckButtonName = 'Like' | 'Pass' | 'Super like' | 'Rewind' | 'Filters';
 
@@ -43,4 +44,18 @@ export function createRankedMembers(server, ...profiles: (string | object)[]) {
       }),
     ),
   );
+}
+
+export function getLikesCounter(page: Page) {
+  return page.getByRole('button', { name: /left of today’s likes/ });
+}
+
+/** Waits until the member's swipes, oldest first and without rewound ones, equal `expected`. */
+export function expectStoredSwipes(server, member: { id: string }, expected: string[][]) {
+  async function readSwipes() {
+    const { docs } = await server.collections.swipes.where('fromId', '==', member.id).get();
+    const swipes = docs.map((document) => document.data()).filter((swipe) => !swipe.rewound);
+    return sortBy(swipes, ['createdAt']).map(({ toId, kind }) => [toId, kind]);
+  }
+  return expect.poll(readSwipes).toEqual(expected);
 }
