@@ -6,6 +6,7 @@ import { firebase } from './browserStack';
 import { createBrowserPorts } from './createBrowserPorts';
 import { readDeviceState, updateDeviceState } from './deviceState';
 import { installSystemSettings } from './ports/systemSettings';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 export async function renderApp(root: Root): Promise<void> {
   const { customToken } = readDeviceState();
@@ -14,6 +15,7 @@ export async function renderApp(root: Root): Promise<void> {
     updateDeviceState({ customToken: null });
   }
   installSystemSettings();
+  suppressClickAfterDrag();
   root.render(
     <>
       <App ports={createBrowserPorts()} />
