@@ -27,16 +27,6 @@ export function BirthDateQuestion({ onDone }: QuestionProps) {
   const monthRef = useRef<TextInput>(null);
   const yearRef = useRef<TextInput>(null);
 
-  const adultBirthDateSchema = birthDateFieldsSchema.superRefine((birthDate, context) => {
-    const code = findBirthDateRefusal(birthDate, currentDate);
-    if (code) context.addIssue(describeRefusal({ code }));
-  });
-  const { submitAnswer, error } = useAnswerValidation(
-    adultBirthDateSchema,
-    fields,
-    (birthDate) => void confirmAge(birthDate),
-  );
-
   async function confirmAge(birthDate: string) {
     Keyboard.dismiss();
     const isConfirmed = await confirm({
@@ -47,6 +37,16 @@ export function BirthDateQuestion({ onDone }: QuestionProps) {
     });
     if (isConfirmed) onDone();
   }
+
+  const adultBirthDateSchema = birthDateFieldsSchema.superRefine((birthDate, context) => {
+    const code = findBirthDateRefusal(birthDate, currentDate);
+    if (code) context.addIssue(describeRefusal({ code }));
+  });
+  const { submitAnswer, error } = useAnswerValidation(
+    adultBirthDateSchema,
+    fields,
+    (birthDate) => void confirmAge(birthDate),
+  );
 
   function changeField(name: keyof BirthDateFields, text: string, nextInput?: TextInput | null) {
     updateDraft({ birthDateFields: { ...fields, [name]: text } });
