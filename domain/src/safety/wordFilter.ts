@@ -30,7 +30,16 @@ const SLURS: WordList = {
     'spastic',
     'tranny',
   ],
-  extraPatterns: ['paki', 'raghead', 'sandnigger', 'shemale', 'towelhead', 'tranie', 'wetback'],
+  extraPatterns: [
+    'niggaz',
+    'paki',
+    'raghead',
+    'sandnigger',
+    'shemale',
+    'towelhead',
+    'tranie',
+    'wetback',
+  ],
 };
 
 const INSULTS_AND_THREATS: WordList = {
@@ -56,7 +65,8 @@ const INSULTS_AND_THREATS: WordList = {
 
 /** Matches that are also given names, or everyday words in Spanish and Portuguese. */
 const ALLOWED_WORDS = new Set(['abo', 'abbo', 'kike', 'negro', 'negros', 'fager']);
-const INFLECTION = /^(?:g?ot|er|ed|g?y)?(?:e?s|z)?$/i;
+/** The last matched character, any repeats of it, and an inflection. */
+const WORD_ENDING = /^(.)\1*(?:ot|er|ed|y)?(?:e?s)?$/i;
 const LEADING_LETTERS = /^[\p{L}\p{M}]*/u;
 const TRAILING_LETTER = /[\p{L}\p{M}]$/u;
 
@@ -80,7 +90,7 @@ function hasWholeWordMatch(matcher: RegExpMatcher, text: string): boolean {
     const word = text.slice(startIndex, endIndex + 1) + suffix;
     return (
       !TRAILING_LETTER.test(text.slice(0, startIndex)) &&
-      INFLECTION.test(suffix) &&
+      WORD_ENDING.test(text.charAt(endIndex) + suffix) &&
       !ALLOWED_WORDS.has(word.toLowerCase())
     );
   });
