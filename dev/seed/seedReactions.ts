@@ -11,7 +11,7 @@ import { sortBy } from 'es-toolkit';
 import { callAsMember } from './memberOperations';
 import { returnsLikes } from './memberTraits';
 import { areCompatible, findSeedMember, SEED_MEMBERS, type SeedMember } from './seedMembers';
-import { hasSentMessage, writeMessages, type SeedMessage } from './seedMessages';
+import { answerOpenGames, hasSentMessage, writeMessages, type SeedMessage } from './seedMessages';
 import { MAYA, SAM } from './testAccountData';
 
 const NEWCOMER_LIKE_COUNT = 3;
@@ -69,7 +69,9 @@ export async function reactToMessage(
   const match = (await context.collections.matches.doc(channelId).get()).data();
   if (match?.state !== 'active') return;
   const recipient = findSeedMember(getPeerId(match, senderId));
-  if (!recipient || (await hasSentMessage(context, channelId, recipient.id))) return;
+  if (!recipient) return;
+  await answerOpenGames(context, channelId, recipient.id);
+  if (await hasSentMessage(context, channelId, recipient.id)) return;
   // Clients stamp messages with Firestore's clock, which the dev clock does not move.
   await writeMessages(context, [
     {
