@@ -1,4 +1,5 @@
 import type { SwipeKind } from '@daylit/domain/model/matching';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { sizes, spacing } from '../../config/theme';
@@ -8,7 +9,7 @@ import { SwipeButtons } from './SwipeButtons';
 
 type DeckActionsProps = { hasCard: boolean; onSwipe: (kind: SwipeKind) => void };
 
-export function DeckActions({ hasCard, onSwipe }: DeckActionsProps) {
+export const DeckActions = memo(function DeckActions({ hasCard, onSwipe }: DeckActionsProps) {
   const { rewindSwipe, isAwaitingServer } = useRewind();
   return (
     <View style={styles.row}>
@@ -24,7 +25,7 @@ export function DeckActions({ hasCard, onSwipe }: DeckActionsProps) {
       <BoostButton size={sizes.touchTarget} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

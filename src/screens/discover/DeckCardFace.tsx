@@ -1,5 +1,6 @@
 import type { MemberCard } from '@daylit/domain/contract/cards';
 import { SWIPE_KINDS, type SwipeKind } from '@daylit/domain/model/matching';
+import { memo } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
@@ -20,11 +21,11 @@ export interface CardHandlers {
   onOpenSafetyMenu: (card: MemberCard) => void;
 }
 
-type DeckCardFaceProps = CardHandlers & { card: MemberCard; isInteractive: boolean };
+type DeckCardFaceProps = CardHandlers & { card: MemberCard; hasControls: boolean };
 
-export function DeckCardFace({
+export const DeckCardFace = memo(function DeckCardFace({
   card,
-  isInteractive,
+  hasControls,
   onSwipe,
   onOpenProfile,
   onOpenSafetyMenu,
@@ -35,9 +36,9 @@ export function DeckCardFace({
   }
 
   return (
-    <CardPhotos card={card} hasControls={isInteractive}>
+    <CardPhotos card={card} hasControls={hasControls}>
       <Touchable
-        tabIndex={isInteractive ? 0 : -1}
+        tabIndex={hasControls ? 0 : -1}
         accessibilityHint="Opens the profile"
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={handleScreenReaderAction}
@@ -45,7 +46,7 @@ export function DeckCardFace({
       >
         <CardSummary card={card} />
       </Touchable>
-      {isInteractive && (
+      {hasControls && (
         <IconButton
           icon="ellipsis"
           variant="photo"
@@ -57,7 +58,7 @@ export function DeckCardFace({
       )}
     </CardPhotos>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menuButton: { position: 'absolute', top: spacing.lg, right: 6 },

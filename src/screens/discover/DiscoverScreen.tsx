@@ -1,68 +1,49 @@
-import type { MemberCard } from '@daylit/domain/contract/cards';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Wordmark } from '../../components/Wordmark';
 import { spacing } from '../../config/theme';
-import { useDeck } from '../../hooks/discover/useDeck';
-import { useSwipe } from '../../hooks/discover/useSwipe';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsHostFocused } from '../../hooks/useIsHostFocused';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { SafetyMenu } from '../safety/SafetyMenu';
-import { CardStack } from './CardStack';
-import { DeckActions } from './DeckActions';
-import { DeckPlaceholder } from './DeckPlaceholder';
-import { DiscoverHeader } from './DiscoverHeader';
+import { ExpiryNudge } from '../myProfile/ExpiryNudge';
+import { PerkStatusBar } from '../paywall/PerkStatusBar';
+import { Deck } from './Deck';
+import { LikesCounter } from './LikesCounter';
+import { SwipeQueuePill } from './SwipeQueuePill';
 
 export function DiscoverScreen() {
-  const navigation = useRootNavigation();
-  const isFocused = useIsHostFocused();
-  const { cards, status, retryLoading } = useDeck();
-  const swipeCard = useSwipe();
-  // The card outlives `isVisible`, because the report sheet opens after the menu closes.
-  const [safetyMenu, setSafetyMenu] = useState<{ card: MemberCard; isVisible: boolean }>();
-  const [topCard] = cards;
-  useAnnouncement(isFocused && topCard ? `${topCard.name}, ${topCard.age}` : null);
-
-  const openProfile = useCallback(
-    (card: MemberCard) => navigation.navigate('ProfileView', { userId: card.id, card }),
-    [navigation],
-  );
-  const openSafetyMenu = useCallback(
-    (card: MemberCard) => setSafetyMenu({ card, isVisible: true }),
-    [],
-  );
-
   return (
     <Screen header={<DiscoverHeader />} padded={false} clearTabBar>
-      <View style={styles.deck}>
-        {!topCard && <DeckPlaceholder status={status} onRetry={retryLoading} />}
-        <CardStack
-          cards={cards}
-          onSwipe={swipeCard}
-          onOpenProfile={openProfile}
-          onOpenSafetyMenu={openSafetyMenu}
-        />
-      </View>
-      {status.type !== 'noLivePhoto' && (
-        <DeckActions
-          hasCard={topCard !== undefined}
-          onSwipe={(kind) => topCard && swipeCard(topCard, kind)}
-        />
-      )}
-      {safetyMenu && (
-        <SafetyMenu
-          key={safetyMenu.card.id}
-          visible={safetyMenu.isVisible}
-          userId={safetyMenu.card.id}
-          name={safetyMenu.card.name}
-          onClose={() => setSafetyMenu({ ...safetyMenu, isVisible: false })}
-        />
-      )}
+      <Deck />
     </Screen>
   );
 }
 
+function DiscoverHeader() {
+  const navigation = useRootNavigation();
+  return (
+    <>
+      <ScreenHeader
+        right={
+          <>
+            <LikesCounter />
+            <IconButton
+              icon="sliders"
+              label="Filters"
+              onPress={() => navigation.navigate('Filters')}
+            />
+          </>
+        }
+      >
+        <Wordmark />
+      </ScreenHeader>
+      <PerkStatusBar />
+      <ExpiryNudge style={styles.nudge} />
+      <SwipeQueuePill />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  deck: { flex: 1, zIndex: 1, marginHorizontal: spacing.md },
+  nudge: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
 });

@@ -1,11 +1,11 @@
 import type { MemberCard } from '@daylit/domain/contract/cards';
-import { SWIPE_KINDS, type SwipeKind } from '@daylit/domain/model/matching';
-import { memo, useCallback, useEffect } from 'react';
+import type { SwipeKind } from '@daylit/domain/model/matching';
+import { memo, useCallback, useDeferredValue, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { DeckCardFace, type CardHandlers } from './DeckCardFace';
-import { SwipeStamp } from './SwipeStamp';
+import { SwipeStamps } from './SwipeStamps';
 import { EXIT_DURATION_MS, useCardMotion } from './useCardMotion';
 
 type SwipeCardProps = CardHandlers & {
@@ -25,6 +25,8 @@ export const SwipeCard = memo(function SwipeCard({
   ...handlers
 }: SwipeCardProps) {
   const { onSwipe } = handlers;
+  // A card can be swiped as soon as it is on top. Its controls and stamps follow a frame later.
+  const hasControls = useDeferredValue(isTop, false);
   const { gesture, cardStyle, offset } = useCardMotion({
     isTop,
     entryKind,
@@ -45,10 +47,8 @@ export const SwipeCard = memo(function SwipeCard({
         aria-hidden={!isTop}
         style={[styles.card, !isTop && styles.inert, cardStyle]}
       >
-        <DeckCardFace card={card} isInteractive={isTop} {...handlers} />
-        {SWIPE_KINDS.map((kind) => (
-          <SwipeStamp key={kind} kind={kind} offset={offset} />
-        ))}
+        <DeckCardFace card={card} hasControls={hasControls} {...handlers} />
+        {(hasControls || exitKind) && <SwipeStamps offset={offset} />}
       </Animated.View>
     </GestureDetector>
   );

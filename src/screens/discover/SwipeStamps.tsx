@@ -1,4 +1,5 @@
-import type { SwipeKind } from '@daylit/domain/model/matching';
+import { SWIPE_KINDS, type SwipeKind } from '@daylit/domain/model/matching';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText, getToneColor } from '../../components/AppText';
@@ -11,9 +12,13 @@ const STAMPS = {
   super: { text: 'SUPER', tone: 'superLike' },
 } as const;
 
-type SwipeStampProps = { kind: SwipeKind; offset: SharedValue<{ x: number; y: number }> };
+type SwipeStampsProps = { offset: SharedValue<{ x: number; y: number }> };
 
-export function SwipeStamp({ kind, offset }: SwipeStampProps) {
+export const SwipeStamps = memo(function SwipeStamps({ offset }: SwipeStampsProps) {
+  return SWIPE_KINDS.map((kind) => <SwipeStamp key={kind} kind={kind} offset={offset} />);
+});
+
+function SwipeStamp({ kind, offset }: SwipeStampsProps & { kind: SwipeKind }) {
   const { text, tone } = STAMPS[kind];
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: getSwipeProgress(kind, offset.get().x, offset.get().y),
