@@ -1,7 +1,7 @@
 import { useAppSelector } from '../store/hooks';
 import { useAccountSession } from './useAccountSession';
 
-export type AppStage = 'signedOut' | 'loading' | 'onboarding' | 'restricted' | 'member';
+export type AppStage = 'signedOut' | 'loading' | 'onboarding' | 'restricted' | 'deleted' | 'member';
 
 /** Selects which group of screens the navigator offers. */
 export function useAppStage(): AppStage {
@@ -10,6 +10,7 @@ export function useAppStage(): AppStage {
     if (userId === null) return 'signedOut';
     if (user === undefined) return 'loading';
     if (user === null) return 'onboarding';
+    if (user.status === 'deleted') return 'deleted';
     if (user.status !== 'active') return 'restricted';
     return user.onboardedAt === null ? 'onboarding' : 'member';
   });

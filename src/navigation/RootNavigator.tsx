@@ -1,8 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { colors, motion } from '../config/theme';
+import { usePushTokenRemoval } from '../hooks/notifications/usePushTokenRemoval';
 import { useAppStage, type AppStage } from '../hooks/useAppStage';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
+import { AccountDeletedScreen } from '../screens/settings/AccountDeletedScreen';
 import { MainTabs } from './MainTabs';
 import { MemberEffects } from './MemberEffects';
 import { RootStack } from './RootStack';
@@ -36,6 +38,7 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactNode> = {
       {deletionRoutes}
     </>
   ),
+  deleted: <RootStack.Screen name="AccountDeleted" component={AccountDeletedScreen} />,
   member: (
     <>
       <RootStack.Screen name="Tabs" component={MainTabs} />
@@ -54,6 +57,7 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactNode> = {
 
 export function RootNavigator() {
   const stage = useAppStage();
+  usePushTokenRemoval();
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <RootStack.Navigator

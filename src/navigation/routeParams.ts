@@ -17,6 +17,7 @@ export type TabRouteParams = {
 export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   AccountLoading: undefined;
+  AccountDeleted: undefined;
 } & AccountRouteParams &
   ChatRouteParams &
   DiscoverRouteParams &

@@ -8,6 +8,7 @@ import { conversationsSlice } from './slices/conversationsSlice';
 import { deckSlice } from './slices/deckSlice';
 import { imagesSlice } from './slices/imagesSlice';
 import { noticesSlice } from './slices/noticesSlice';
+import { notificationsSlice } from './slices/notificationsSlice';
 import { onboardingSlice } from './slices/onboardingSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { purchasesSlice } from './slices/purchasesSlice';
@@ -20,6 +21,7 @@ export const PERSISTED_SLICES = [
   conversationsSlice,
   deckSlice,
   noticesSlice,
+  notificationsSlice,
   onboardingSlice,
   outboxSlice,
   purchasesSlice,

@@ -4,11 +4,8 @@ import { accountRefusals } from './accounts';
 import { billingRefusals } from './billing';
 import { chatRefusals } from './chat';
 import { discoveryRefusals } from './discovery';
-import { earnedBadgeRefusals } from './earnedBadges';
 import { moderationRefusals } from './moderation';
-import { notificationRefusals } from './notifications';
 import { photoRefusals } from './photos';
-import { privacyRefusals } from './privacy';
 import { safetyRefusals } from './safety';
 import { signInRefusals } from './signIn';
 
@@ -18,11 +15,8 @@ const REFUSAL_MESSAGES = {
   ...billingRefusals,
   ...chatRefusals,
   ...discoveryRefusals,
-  ...earnedBadgeRefusals,
   ...moderationRefusals,
-  ...notificationRefusals,
   ...photoRefusals,
-  ...privacyRefusals,
   ...safetyRefusals,
   ...signInRefusals,
 };

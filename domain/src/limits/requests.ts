@@ -13,3 +13,6 @@ export const MAX_REQUEST_BYTES: Record<RouterName, number> = {
 
 /** How long a replayed operation id returns its first result. */
 export const OPERATION_RECEIPT_LIFETIME_MS = 30 * DAY_MS;
+
+/** A further device replaces the one that registered longest ago. */
+export const MAX_PUSH_DEVICES = 10;

@@ -3,17 +3,16 @@ import {
   getEarnedBadgeId,
   type EarnedBadge,
 } from '@daylit/domain/model/earnedBadges';
-import { compact } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
-import { readDocuments } from '../core/documents';
+import { readExistingDocuments } from '../core/documents';
 
-export async function readEarnedBadges(
-  context: ServerContext,
-  userId: string,
-): Promise<EarnedBadge[]> {
-  const refs = EARNED_BADGE_TYPES.map((type) =>
-    context.collections.earnedBadges.doc(getEarnedBadgeId(userId, type)),
+/** Ordered by `userIds`, then by `EARNED_BADGE_TYPES`. */
+export function listEarnedBadgeRefs({ collections }: ServerContext, userIds: readonly string[]) {
+  return userIds.flatMap((userId) =>
+    EARNED_BADGE_TYPES.map((type) => collections.earnedBadges.doc(getEarnedBadgeId(userId, type))),
   );
-  const snapshots = await readDocuments(context, refs);
-  return compact(snapshots.map((snapshot) => snapshot.data()));
+}
+
+export function readEarnedBadges(context: ServerContext, userId: string): Promise<EarnedBadge[]> {
+  return readExistingDocuments(context, listEarnedBadgeRefs(context, [userId]));
 }

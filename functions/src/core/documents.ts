@@ -6,6 +6,8 @@ import type {
 } from 'firebase-admin/firestore';
 import type { ServerContext } from './context';
 
+/** Firestore's limit for `in` and `array-contains-any`. */
+export const MAX_IN_FILTER_VALUES = 30;
 const DEFAULT_PAGE_SIZE = 200;
 
 type Snapshots<Refs> = {
@@ -24,6 +26,14 @@ export async function readDocuments<const Refs extends readonly DocumentReferenc
       ? []
       : await context.firestore.getAll(...(refs as readonly DocumentReference[]));
   return snapshots as Snapshots<Refs>;
+}
+
+export async function readExistingDocuments<Model>(
+  context: ServerContext,
+  refs: readonly DocumentReference<Model>[],
+): Promise<Model[]> {
+  const snapshots = await readDocuments(context, refs);
+  return snapshots.map((snapshot) => snapshot.data()).filter((data) => data !== undefined);
 }
 
 export function requireData<Model>(snapshot: DocumentSnapshot<Model>): Model {

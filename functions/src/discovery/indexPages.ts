@@ -12,11 +12,11 @@ import { chunk } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { MAX_IN_FILTER_VALUES } from '../core/documents';
 import { commitOptimistically, updateIfUnchanged } from '../core/optimisticCommit';
 
 /** Bounds memory when all pages are scanned: a full page is about 200 kB. */
 export const PAGES_PER_READ = 20;
-const MAX_IN_FILTER_VALUES = 30;
 
 interface PartitionCounts {
   memberCountByPageId: Record<string, number>;

@@ -5,9 +5,9 @@ import type { Viewer } from '@daylit/domain/discovery/viewer';
 import { decodePosition, getDistanceKm, roundDistanceKm } from '@daylit/domain/geo/position';
 import { getMemberAge } from '@daylit/domain/profile/age';
 import { getUtcDate } from '@daylit/domain/time';
-import { compact, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import type { RequestContext, ServerContext } from '../core/context';
-import { readDocuments } from '../core/documents';
+import { readExistingDocuments } from '../core/documents';
 import { createRemoteImage } from '../photos/imageLinks';
 
 /** The cards that exist, by user id, in the order of `userIds`. */
@@ -16,8 +16,7 @@ export async function readStoredCards(
   userIds: readonly string[],
 ): Promise<Map<string, StoredCard>> {
   const refs = userIds.map((userId) => context.collections.cards.doc(userId));
-  const snapshots = await readDocuments(context, refs);
-  const cards = compact(snapshots.map((snapshot) => snapshot.data()));
+  const cards = await readExistingDocuments(context, refs);
   return new Map(cards.map((card) => [card.candidate.id, card]));
 }
 

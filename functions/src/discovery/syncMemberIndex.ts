@@ -4,16 +4,11 @@ import {
   getPartitionIdOfPage,
   listMemberPartitions,
 } from '@daylit/domain/discovery/indexPage';
-import {
-  deriveCardContent,
-  type CardContent,
-  type StoredCard,
-} from '@daylit/domain/discovery/storedCard';
+import type { CardContent, StoredCard } from '@daylit/domain/discovery/storedCard';
 import { difference, isEqual, union } from 'es-toolkit';
-import type { WriteBatch } from 'firebase-admin/firestore';
-import { readEarnedBadges } from '../badges/readEarnedBadges';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { readDocuments, readQuery } from '../core/documents';
+import { readDocuments } from '../core/documents';
 import { commitOptimistically, writeIfUnchanged } from '../core/optimisticCommit';
 import {
   allocatePageSlot,
@@ -22,13 +17,25 @@ import {
   removePageEntry,
   writePageEntry,
 } from './indexPages';
+import { readCardContents } from './readCardContents';
+
+interface Repair {
+  suspectPageIds: string[];
+}
+
+interface CardUpdate {
+  snapshot: DocumentSnapshot<StoredCard>;
+  /** Undefined for a deleted member. */
+  content: CardContent | undefined;
+  repair: Repair | null;
+}
 
 /**
  * Derives a member's card and index entries from the source collections. Call it after every
  * change to their user document, fresh photos, earned badges, entitlement or boosts.
  */
 export function syncMemberIndex(context: ServerContext, userId: string): Promise<void> {
-  return writeMemberIndex(context, userId, { rewritesEntries: false, suspectPageIds: [] });
+  return syncMemberIndexes(context, [userId]);
 }
 
 /** Also rewrites unchanged entries, and removes the member from `suspectPageIds` if misplaced. */
@@ -37,48 +44,56 @@ export function repairMemberIndex(
   userId: string,
   suspectPageIds: string[] = [],
 ): Promise<void> {
-  return writeMemberIndex(context, userId, { rewritesEntries: true, suspectPageIds });
+  return syncMemberIndexes(context, [userId], { suspectPageIds });
 }
 
-function writeMemberIndex(
+/** Synchronizes from 1 to `MAX_IN_FILTER_VALUES` members in one commit. */
+export function syncMemberIndexes(
   context: ServerContext,
-  userId: string,
-  { rewritesEntries, suspectPageIds }: { rewritesEntries: boolean; suspectPageIds: string[] },
+  userIds: readonly string[],
+  repair: Repair | null = null,
 ): Promise<void> {
+  const cardRefs = userIds.map((userId) => context.collections.cards.doc(userId));
   return commitOptimistically(context, async (batch) => {
     // Read before the sources, so that a call that saw older sources fails its precondition.
-    const snapshot = await context.collections.cards.doc(userId).get();
-    const content = await readCardContent(context, userId);
-    const previous = snapshot.data();
-
-    const pageIds = content
-      ? await writeEntries(context, batch, { content, previous, rewritesEntries })
-      : [];
-    const vacatedPageIds = difference(previous?.pageIds ?? [], pageIds);
-    for (const pageId of vacatedPageIds) releasePageSlot(context, batch, pageId);
-    for (const pageId of union(vacatedPageIds, difference(suspectPageIds, pageIds))) {
-      if (content) removePageEntry(context, batch, pageId, userId);
-      else await purgePageEntry(context, batch, pageId, userId);
-    }
-
-    if (content) {
-      const revision = (previous?.revision ?? 0) + 1;
-      writeIfUnchanged(batch, snapshot, { ...content, pageIds, revision });
-    } else if (previous) {
-      batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+    const snapshots = await readDocuments(context, cardRefs);
+    const contents = await readCardContents(context, userIds);
+    for (const snapshot of snapshots) {
+      await writeCard(context, batch, { snapshot, content: contents.get(snapshot.id), repair });
     }
   });
+}
+
+async function writeCard(context: ServerContext, batch: WriteBatch, update: CardUpdate) {
+  const { snapshot, content, repair } = update;
+  const previous = snapshot.data();
+
+  const pageIds = await writeEntries(context, batch, update);
+  const vacatedPageIds = difference(previous?.pageIds ?? [], pageIds);
+  for (const pageId of vacatedPageIds) releasePageSlot(context, batch, pageId);
+  for (const pageId of union(vacatedPageIds, difference(repair?.suspectPageIds ?? [], pageIds))) {
+    if (content) removePageEntry(context, batch, pageId, snapshot.id);
+    else await purgePageEntry(context, batch, pageId, snapshot.id);
+  }
+
+  if (content) {
+    const revision = (previous?.revision ?? 0) + 1;
+    writeIfUnchanged(batch, snapshot, { ...content, pageIds, revision });
+  } else if (previous) {
+    batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+  }
 }
 
 /** Returns the ids of the pages that list the member once `batch` commits. */
 async function writeEntries(
   context: ServerContext,
   batch: WriteBatch,
-  options: { content: CardContent; previous: StoredCard | undefined; rewritesEntries: boolean },
+  { snapshot, content, repair }: CardUpdate,
 ): Promise<string[]> {
-  const { content, previous, rewritesEntries } = options;
-  const { candidate } = content;
-  const isEntryOutdated = rewritesEntries || !isEqual(previous?.candidate, candidate);
+  if (!content) return [];
+  const previous = snapshot.data();
+  const isEntryOutdated = repair !== null || !isEqual(previous?.candidate, content.candidate);
+  const entry = encodeIndexEntry(content.candidate);
 
   const pageIds: string[] = [];
   for (const partition of listMemberPartitions(content)) {
@@ -87,37 +102,9 @@ async function writeEntries(
     );
     const pageId = currentPageId ?? (await allocatePageSlot(context, batch, partition));
     if (isEntryOutdated || currentPageId === undefined) {
-      writePageEntry(
-        context,
-        batch,
-        { pageId, partition },
-        candidate.id,
-        encodeIndexEntry(candidate),
-      );
+      writePageEntry(context, batch, { pageId, partition }, snapshot.id, entry);
     }
     pageIds.push(pageId);
   }
   return pageIds;
-}
-
-async function readCardContent(
-  context: ServerContext,
-  userId: string,
-): Promise<CardContent | undefined> {
-  const { collections } = context;
-  const [[userSnapshot, entitlement], earnedBadges, photos, [latestBoost]] = await Promise.all([
-    readDocuments(context, [collections.users.doc(userId), collections.entitlements.doc(userId)]),
-    readEarnedBadges(context, userId),
-    readQuery(collections.freshPhotos.where('userId', '==', userId).where('state', '==', 'live')),
-    readQuery(collections.boosts.where('userId', '==', userId).orderBy('endsAt', 'desc').limit(1)),
-  ]);
-  const user = userSnapshot.data();
-  if (!user || user.status === 'deleted') return undefined;
-  return deriveCardContent({
-    user,
-    photos,
-    earnedBadges,
-    entitlement: entitlement.data(),
-    latestBoost,
-  });
 }

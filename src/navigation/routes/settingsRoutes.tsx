@@ -1,4 +1,5 @@
 import type { DocumentId } from '../../config/documents/documents';
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
 import { DocumentScreen } from '../../screens/settings/DocumentScreen';
@@ -6,6 +7,7 @@ import { RootStack } from '../RootStack';
 
 export type SettingsRouteParams = {
   Settings: undefined;
+  NotificationSettings: undefined;
   DeleteAccount: undefined;
   Document: { documentId: DocumentId };
 };
@@ -13,6 +15,7 @@ export type SettingsRouteParams = {
 export const settingsRoutes = (
   <>
     <RootStack.Screen name="Settings" component={SettingsScreen} />
+    <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </>
 );
 

@@ -1,3 +1,9 @@
+import { usePushMessages } from '../../hooks/notifications/usePushMessages';
+import { usePushTokenRegistration } from '../../hooks/notifications/usePushTokenRegistration';
+import { LevelCelebration } from './LevelCelebration';
+
 export function EngagementEffects() {
-  return null;
+  usePushTokenRegistration();
+  usePushMessages();
+  return <LevelCelebration />;
 }
