@@ -23,6 +23,9 @@ export function useClearAccount(): () => Promise<void> {
     for (const outcome of await Promise.allSettled(cleanups)) {
       if (outcome.status === 'rejected') crashReporter.reportError(outcome.reason);
     }
-    await signOut(firebase.auth);
+    const { auth } = firebase;
+    await auth.authStateReady();
+    // A deletion's reply can arrive after another account has signed in.
+    if (auth.currentUser?.uid === userId) await signOut(auth);
   }, [session, userId, firebase, notifications, crashReporter]);
 }
