@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../config/theme';
+import { EarnedBadgesSection } from '../earnedBadges/EarnedBadgesSection';
+import { PushPrompt } from '../notifications/PushPrompt';
 import { AboutSections } from './AboutSections';
 import { BalancesSection } from './BalancesSection';
 import { FreshPhotosSection } from './FreshPhotosSection';
@@ -12,6 +14,8 @@ export function MyProfileScreen() {
     <Screen scroll clearTabBar contentStyle={styles.content}>
       <OwnProfileHeader />
       <FreshPhotosSection />
+      <EarnedBadgesSection />
+      <PushPrompt text="Want a reminder before a photo expires?" />
       <OwnAlbumSection />
       <AboutSections />
       <BalancesSection />
