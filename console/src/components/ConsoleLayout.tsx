@@ -6,7 +6,7 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import { FontAwesomeIcon } from '@fortawesome/react-fontawesome';
 import { useEffect, useState } from 'react';
-import { NavLink, Outlet, useNavigate } from 'react-router';
+import { NavLink, Outlet, useLocation, useNavigate } from 'react-router';
 import { SHORTCUTS, useShortcut } from '../hooks/useShortcut';
 import { useConsoleDispatch } from '../store/createConsoleStore';
 import { endSession, watchCaseChanges } from '../store/firebaseThunks';
@@ -19,9 +19,13 @@ type ConsoleLayoutProps = { email: string | null; openCount: number };
 export function ConsoleLayout({ email, openCount }: ConsoleLayoutProps) {
   const dispatch = useConsoleDispatch();
   const navigate = useNavigate();
+  const { pathname } = useLocation();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   useEffect(() => dispatch(watchCaseChanges()), [dispatch]);
+  useEffect(() => {
+    window.scrollTo(0, 0);
+  }, [pathname]);
   useShortcut('queue', () => void navigate('/'));
   useShortcut('auditLog', () => void navigate('/audit'));
   useShortcut('help', () => setIsHelpOpen(true));

@@ -2,6 +2,7 @@ import type { Decision } from '@daylit/domain/model/safety';
 import { DAY_MS } from '@daylit/domain/time';
 import { isEqual } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
+import { syncRespectfulBadge } from '../badges/respectful';
 import type { ServerContext } from '../core/context';
 import { requireData } from '../core/documents';
 import { commitOptimistically, updateIfUnchanged } from '../core/optimisticCommit';
@@ -23,7 +24,10 @@ export async function enforceDecision(context: ServerContext, reportId: string):
   if (decision === null || enforcementDueAt === null) return;
   const isSanction = decision.action !== 'dismiss';
 
-  if (isSanction) await syncRestriction(context, reportedId);
+  if (isSanction) {
+    await syncRespectfulBadge(context, reportedId);
+    await syncRestriction(context, reportedId);
+  }
   if ([reportedId, reporterId].some(isMemberToken)) await purgeEvidence(context, reportId);
   if (isSanction && !isMemberToken(reportedId)) {
     try {

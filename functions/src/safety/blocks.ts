@@ -10,7 +10,7 @@ import type { ParsedInput } from '../core/handlerTypes';
 import { commitOnce } from '../core/idempotency';
 import { writeBlockExclusion } from '../discovery/seenLists';
 import { endMatch } from '../matches/endMatch';
-import { readExistingMember } from './memberTokens';
+import { assertRequesterExists, readExistingMember } from './memberTokens';
 
 export function getBlockRef(context: ServerContext, blockerId: string, blockedId: string) {
   return context.collections.blocks.doc(getDirectedPairId(blockerId, blockedId));
@@ -25,6 +25,7 @@ export async function blockMember(context: AccountContext, input: ParsedInput<'b
   await commitOnce(context, async (batch) => {
     const blockRef = getBlockRef(context, blockerId, blockedId);
     if ((await blockRef.get()).exists) return {};
+    await assertRequesterExists(context, batch);
     const block: Block = { blockerId, blockedId, blockedName, createdAt: now };
     if (await readExistingMember(context, batch, blockedId)) {
       batch.create(blockRef, block);

@@ -1,7 +1,7 @@
 import { SAFETY_LIMITS } from '@daylit/domain/limits/safety';
 import { compact, uniq } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
-import { iteratePages } from '../core/documents';
+import { iteratePages, requireData } from '../core/documents';
 import { createKeyedHash } from '../core/keyedHash';
 import { findAuthAccount } from '../signIn/authAccounts';
 import { getDeletedMembers, getReports, signalCaseChange } from './collections';
@@ -64,12 +64,13 @@ export async function applyRetainedSanctions(
 
 /** Dismissed reports stay anonymous. */
 async function reassignReports(context: ServerContext, token: string, userId: string) {
+  const { name: reportedName } = requireData(await context.collections.users.doc(userId).get());
   const query = getReports(context)
     .where('reportedId', '==', token)
     .where('state', 'in', ['open', 'actioned']);
   for await (const reports of iteratePages(query)) {
     const batch = context.firestore.batch();
-    for (const report of reports) batch.update(report.ref, { reportedId: userId });
+    for (const report of reports) batch.update(report.ref, { reportedId: userId, reportedName });
     signalCaseChange(context, batch);
     await batch.commit();
   }

@@ -1,6 +1,7 @@
 import type { User } from '@daylit/domain/model/user';
+import { Refusal } from '@daylit/domain/refusal';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import type { ServerContext } from '../core/context';
+import type { AccountContext, ServerContext } from '../core/context';
 import { createKeyedHash } from '../core/keyedHash';
 import { requireUnchanged } from '../core/optimisticCommit';
 
@@ -35,4 +36,10 @@ export async function readExistingMember(
   if (!user || user.status === 'deleted') return undefined;
   requireUnchanged(batch, snapshot);
   return user;
+}
+
+/** Keeps a request that races the requester's deletion from storing their id again. */
+export async function assertRequesterExists(context: AccountContext, batch: WriteBatch) {
+  const requester = await readExistingMember(context, batch, context.userId);
+  if (!requester) throw new Refusal('profileRequired');
 }

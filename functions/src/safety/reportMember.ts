@@ -12,7 +12,12 @@ import { updateIfUnchanged, writeIfUnchanged } from '../core/optimisticCommit';
 import { blockMember } from './blocks';
 import { getDeletedMembers, getReportQuotas, getReports, signalCaseChange } from './collections';
 import { writeEvidence } from './evidence';
-import { getMemberToken, getTokenName, readExistingMember } from './memberTokens';
+import {
+  assertRequesterExists,
+  getMemberToken,
+  getTokenName,
+  readExistingMember,
+} from './memberTokens';
 
 type ReportInput = ParsedInput<'reportMember'>;
 type ReportSubject = Pick<Report, 'reportedId' | 'reportedName'>;
@@ -21,8 +26,7 @@ export async function reportMember(context: AccountContext, input: ReportInput) 
   // The block commits first, under its own receipt, so it holds even if the report is refused.
   await blockMember({ ...context, operation: 'blockMember' }, input);
   return commitOnce(context, async (batch) => {
-    const reporter = await readExistingMember(context, batch, context.userId);
-    if (!reporter) throw new Refusal('profileRequired');
+    await assertRequesterExists(context, batch);
     await chargeReportQuota(context, batch);
     const subject = await findSubject(context, batch, input.userId);
     if (subject) await writeReport(context, batch, subject, input);

@@ -28,6 +28,7 @@ export const LIBRARY_NOTICES = {
     },
     { packageNames: ['@reduxjs/toolkit'], copyright: '2018 Mark Erikson' },
     { packageNames: ['@sentry/react-native'], copyright: '2017-2024 Sentry' },
+    { packageNames: ['fflate'], copyright: '2026 Arjun Barrett' },
     { packageNames: ['date-fns'], copyright: '2021 Sasha Koss and Lesha Koss' },
     { packageNames: ['@date-fns/tz'], copyright: '2024 Sasha Koss' },
     { packageNames: ['es-toolkit'], copyright: '2024 Viva Republica, Inc.' },

@@ -71,7 +71,7 @@ export const PRIVACY: DocumentContent = {
       heading: 'When you delete your account',
       paragraphs: [
         'We remove your sign-in, profile, photos and other personal records, and end your matches. In reports, your name and account are replaced with random tokens. Three things stay on our servers, where no member can read them.',
-        `Your messages stay for ${formatDays(CHAT_LIMITS.endedMatchRetentionMs)}, so that a conversation can still be reported.`,
+        `Your messages stay for ${formatDays(CHAT_LIMITS.endedMatchRetentionMs)}, so that a conversation can still be reported. If a former match does report or block you, their block list shows the name they knew you by, for the same length of time.`,
         'The text evidence in an open report stays until that case is closed.',
         `A scrambled form of your sign-in stays for ${formatDays(SAFETY_LIMITS.deletedSignInRetentionMs)}, or for as long as a ban lasts, so that nobody escapes a penalty by joining again.`,
       ],

@@ -10,8 +10,10 @@ import { spacing } from '../../config/theme';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useRestriction } from '../../hooks/safety/useNotices';
 import { useOwnUser } from '../../hooks/useAccount';
-import { usePorts } from '../../hooks/usePorts';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { DocumentRow } from '../settings/DocumentRow';
+import { ExportDataRow } from '../settings/ExportDataRow';
+import { SupportRow } from '../settings/SupportRow';
 import { ReasonPanel } from './ReasonPanel';
 
 function describeSuspension(restriction: Restriction | undefined): string {
@@ -22,7 +24,6 @@ function describeSuspension(restriction: Restriction | undefined): string {
 
 export function RestrictedScreen() {
   const navigation = useRootNavigation();
-  const { supportEmail } = usePorts().appInfo;
   const isBanned = useOwnUser().status === 'banned';
   const restriction = useRestriction();
   const signOut = useSignOut();
@@ -47,14 +48,11 @@ export function RestrictedScreen() {
       </View>
       {restriction && <ReasonPanel reason={restriction.reason} />}
       <Panel divided>
-        <ListRow icon="envelope" title="Think we got it wrong?" subtitle={supportEmail} />
-        <ListRow
-          icon="handshake"
-          title="Community standards"
-          onPress={() => navigation.navigate('Document', { documentId: 'standards' })}
-        />
+        <SupportRow title="Think we got it wrong?" />
+        <DocumentRow documentId="standards" />
       </Panel>
       <Panel divided>
+        <ExportDataRow />
         <ListRow
           icon="arrow-right-from-bracket"
           title="Sign out"

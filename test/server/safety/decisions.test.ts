@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
 import { describe, expect, it, vi } from 'vitest';
+import { writeMemberHistory } from '../../../dev/seed/memberHistory';
 import { createModerator } from '../../support/createModerator';
 import { expectRefusal } from '../../support/expectRefusal';
 import { readDeckIds } from '../discovery/discoveryHelpers';
@@ -187,6 +188,20 @@ describe('a reversal', () => {
     await reverseDecision(fixture);
     expect(await readStatus(fixture.server, fixture.target)).toBe('active');
     expect(await readNotices(fixture.server, fixture.target)).toMatchObject([{ kind: 'reversal' }]);
+  });
+
+  it('restores the Respectful badge that the sanction revoked', async () => {
+    const fixture = await createCase();
+    const { server, target } = fixture;
+    const earnedLevels = { active: 0, respectful: 2, engaged: 0 };
+    await writeMemberHistory(server.context, target.id, 'UTC', { idleDays: 0, earnedLevels });
+    const readLevel = async () =>
+      (await server.readDocument(`cards/${target.id}`)).earnedLevels.respectful;
+
+    await decideCase(fixture, WARN);
+    expect(await readLevel()).toBe(0);
+    await reverseDecision(fixture);
+    expect(await readLevel()).toBe(2);
   });
 
   it('is refused for a dismissed case', async () => {
