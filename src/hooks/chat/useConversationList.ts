@@ -3,7 +3,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import type { MatchListName } from '../../services/matchLists';
-import { selectConversations } from '../../store/conversations/conversationSelectors';
+import {
+  selectConversations,
+  selectMissingPeerCount,
+} from '../../store/conversations/conversationSelectors';
 import { loadMatchPeers } from '../../store/conversations/conversationThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { moreMatchesRequested } from '../../store/slices/conversationsSlice';
@@ -19,7 +22,7 @@ export function useConversationList() {
     () => partition(conversations, ({ match }) => isNewMatch(match)),
     [conversations],
   );
-  const isPeerMissing = conversations.some(({ match, peer }) => match.state === 'active' && !peer);
+  const isPeerMissing = useAppSelector(selectMissingPeerCount) > 0;
 
   const reloadPeers = useCallback(() => void dispatch(loadMatchPeers()), [dispatch]);
   useFocusEffect(reloadPeers);

@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { watchMatchList, type MatchListName } from '../../services/matchLists';
 import { watchReadTimes } from '../../services/readMarkers';
-import { selectListedMatches } from '../../store/conversations/conversationSelectors';
+import {
+  selectListedMatches,
+  selectMissingPeerCount,
+} from '../../store/conversations/conversationSelectors';
 import { loadMatchPeers } from '../../store/conversations/conversationThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -24,6 +27,7 @@ export function useConversationSync(): void {
   const { firestore } = usePorts().firebase;
   const userId = useOwnUserId();
   const isOnline = useIsOnline();
+  const missingPeerCount = useAppSelector(selectMissingPeerCount);
   // Sorted, so that a change of the list's order restarts nothing.
   const peerIds = useAppSelector(
     (state) =>
@@ -43,7 +47,7 @@ export function useConversationSync(): void {
 
   useEffect(() => {
     if (isOnline) void dispatch(loadMatchPeers());
-  }, [dispatch, isOnline, peerIds]);
+  }, [dispatch, isOnline, missingPeerCount]);
 }
 
 function useMatchListListener(listName: MatchListName): void {

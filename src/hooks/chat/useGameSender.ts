@@ -6,6 +6,7 @@ import { outboxItemQueued } from '../../store/slices/outboxSlice';
 import { useOpenStore } from '../plus/useOpenStore';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useRootNavigation } from '../useRootNavigation';
+import { useAbuseWarning } from './useAbuseWarning';
 import { useChatMatch } from './useChatMatch';
 import { useGameCosts } from './useGameCosts';
 
@@ -14,7 +15,8 @@ export function useGameSender(matchId: string, game: GameType, hasInput: boolean
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const openStore = useOpenStore();
-  const { match } = useChatMatch(matchId);
+  const sendAfterWarning = useAbuseWarning();
+  const { match, hasEnded } = useChatMatch(matchId);
   const { getCost, creditCount } = useGameCosts(matchId, match?.startedGames);
   const [isQueued, setIsQueued] = useState(false);
   const cost = getCost(game);
@@ -34,9 +36,11 @@ export function useGameSender(matchId: string, game: GameType, hasInput: boolean
   }
 
   function sendGame(setup: GameSetup) {
-    if (canSpendCredit && creditCount === 0) openStore('games', () => queueGame(setup));
-    else queueGame(setup);
+    sendAfterWarning(setup.game === 'thisOrThat' ? [] : setup.statements, () => {
+      if (canSpendCredit && creditCount === 0) openStore('games', () => queueGame(setup));
+      else queueGame(setup);
+    });
   }
 
-  return { cost, creditCount, isQueued, sendGame };
+  return { cost, creditCount, hasEnded, isQueued, sendGame };
 }

@@ -1,4 +1,6 @@
 import type { MatchPeer } from '@daylit/domain/contract/chat';
+import type { Match } from '@daylit/domain/model/matching';
+import { useEffect } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { outboxItemRefused } from '../../store/slices/outboxSlice';
 import { useActionListener } from '../useActionListener';
@@ -10,12 +12,19 @@ export function useCachedPeer(matchId: string): MatchPeer | undefined {
 }
 
 /** The other member of an active match: cached at once, then refreshed. */
-export function useMatchPeer(matchId: string): MatchPeer | undefined {
+export function useMatchPeer({ id: matchId, lastActivityAt }: Match): MatchPeer | undefined {
   const cachedPeer = useCachedPeer(matchId);
   const { data, reload } = useOperationQuery('getMatchPeers', { matchIds: [matchId] });
   useForegroundEffect(reload);
   useActionListener(outboxItemRefused, ({ refusal }) => {
     if (refusal.code === 'peerUnavailable') reload();
   });
+
+  // A new message shows that a suspension has been lifted.
+  const isUnavailable = data?.peers[0]?.isAvailable === false;
+  useEffect(() => {
+    if (isUnavailable) reload();
+  }, [isUnavailable, lastActivityAt, reload]);
+
   return data?.peers[0] ?? cachedPeer;
 }

@@ -1,5 +1,4 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
-import { isAbusive } from '@daylit/domain/safety/wordFilter';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
@@ -7,22 +6,15 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { memberRemoved } from '../../store/memberRemoved';
 import { chatDraftChanged } from '../../store/slices/conversationsSlice';
 import { outboxItemQueued } from '../../store/slices/outboxSlice';
+import { useAbuseWarning } from './useAbuseWarning';
 import { useActionListener } from '../useActionListener';
-import { useConfirm, type ConfirmOptions } from '../useConfirm';
 
 const SAVE_DELAY_MS = 300;
-const ABUSE_WARNING: ConfirmOptions = {
-  title: 'Are you sure?',
-  message: 'This could come across as hurtful, and may break our community standards.',
-  confirmLabel: 'Send anyway',
-  cancelLabel: 'Edit message',
-  destructive: true,
-};
 
 /** The composer's text. It is saved after a pause, so a keystroke does not write to storage. */
 export function useMessageDraft(matchId: string) {
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const sendAfterWarning = useAbuseWarning();
   const savedText = useAppSelector((state) => state.conversations.drafts[matchId]);
   const [text, setText] = useState(savedText ?? '');
   const saveDraft = useMemo(
@@ -51,12 +43,12 @@ export function useMessageDraft(matchId: string) {
     saveDraft(nextText);
   }
 
-  async function sendDraft() {
-    if (isAbusive(message) && !(await confirm(ABUSE_WARNING))) return;
+  function queueMessage() {
     dispatch(outboxItemQueued({ type: 'writeMessage', input: { matchId, text: message } }));
     changeText('');
     saveDraft.flush();
   }
 
+  const sendDraft = () => sendAfterWarning([message], queueMessage);
   return { text, changeText, remainingLength, canSend, sendDraft };
 }

@@ -24,7 +24,7 @@ type ActiveChatProps = { match: Match; peerId: string; onReport: (peerName: stri
 
 export function ActiveChat({ match, peerId, onReport }: ActiveChatProps) {
   const user = useOwnUser();
-  const peer = useMatchPeer(match.id);
+  const peer = useMatchPeer(match);
   const { history, olderPageStatus, loadOlderPage } = useMessageHistory(match.id);
   const outgoingItems = useOutgoingItems(match.id);
   const messages = history?.messages;

@@ -50,7 +50,7 @@ export function MessageComposer({ matchId, peerName, prompts, onOpenGames }: Mes
       )}
       {remainingLength < 0 && (
         <FieldError
-          message={`A message holds ${CHAT_LIMITS.maxMessageLength} characters. This one is ${-remainingLength} over.`}
+          message={`That’s ${-remainingLength} over the ${CHAT_LIMITS.maxMessageLength}-character limit.`}
         />
       )}
       <View style={styles.controls}>
@@ -72,7 +72,7 @@ export function MessageComposer({ matchId, peerName, prompts, onOpenGames }: Mes
           size={sizes.buttonMedium}
           variant="primary"
           disabled={!canSend}
-          onPress={() => void sendDraft()}
+          onPress={sendDraft}
         />
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { colors, spacing } from '../../config/theme';
@@ -42,7 +42,7 @@ export function MessageList({
   useAnnouncement(newestRow && describeUnreadText(newestRow, peerName, previousReadAt));
 
   return (
-    <>
+    <View style={styles.container}>
       <FlatList
         ref={listRef}
         inverted
@@ -67,6 +67,8 @@ export function MessageList({
           setLastFollowedId(isFollowing ? undefined : (lastFollowedId ?? newestId));
         }}
         keyboardShouldPersistTaps="handled"
+        // Android cannot select text in rows that the list detaches.
+        removeClippedSubviews={false}
         indicatorStyle="white"
         contentContainerStyle={styles.content}
       />
@@ -80,7 +82,7 @@ export function MessageList({
           style={styles.jumpButton}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -106,6 +108,7 @@ function OlderPageIndicator({ status, onRetry }: { status: OlderPageStatus; onRe
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.cardBorder },
   content: { paddingHorizontal: spacing.gutter },
   spinner: { padding: spacing.lg },
   jumpButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },

@@ -26,6 +26,8 @@ export const MessageRow = memo(function MessageRow({
   now,
 }: MessageRowProps) {
   const status = outgoingItem?.delivery.status ?? 'sent';
+  const isAnsweredGame = message.kind === 'game' && message.state === 'answered';
+  const showsStatus = isOwn && isNewest && status !== 'failed' && !isAnsweredGame;
   return (
     <View
       style={[isOwn ? styles.own : styles.incoming, continuesGroup ? styles.grouped : styles.first]}
@@ -53,7 +55,7 @@ export const MessageRow = memo(function MessageRow({
       {outgoingItem?.delivery.status === 'failed' && (
         <DeliveryFailure item={outgoingItem} refusal={outgoingItem.delivery.refusal} />
       )}
-      {isOwn && isNewest && status !== 'failed' && (
+      {showsStatus && (
         <AppText variant="caption" tone="muted" style={styles.status}>
           {status === 'sending' ? 'Sending…' : 'Sent'}
         </AppText>

@@ -31,6 +31,16 @@ export const selectListedMatches = createSelector(
   },
 );
 
+export function selectActiveMatchIds(state: RootState): string[] {
+  return selectListedMatches(state)
+    .filter((match) => match.state === 'active')
+    .map((match) => match.id);
+}
+
+export function selectMissingPeerCount(state: RootState): number {
+  return selectActiveMatchIds(state).filter((id) => !state.conversations.peers[id]).length;
+}
+
 export const selectConversations = createSelector(
   [
     selectListedMatches,

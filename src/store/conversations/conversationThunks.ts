@@ -13,29 +13,23 @@ import {
   readTimesChanged,
 } from '../slices/conversationsSlice';
 import { outboxItemQueued } from '../slices/outboxSlice';
-import type { AppThunk, RootState } from '../storeTypes';
-import { selectListedMatches } from './conversationSelectors';
+import type { AppThunk } from '../storeTypes';
+import { selectActiveMatchIds } from './conversationSelectors';
 import type { OutgoingItem } from './outgoingItems';
 
 const PEER_MAX_AGE_MS = 10 * MINUTE_MS;
-
-function listActiveMatchIds(state: RootState): string[] {
-  return selectListedMatches(state)
-    .filter((match) => match.state === 'active')
-    .map((match) => match.id);
-}
 
 /** Fetches the names and photos of the listed matches that are missing or stale. Never rejects. */
 export function loadMatchPeers(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const oldestFreshTime = getServerTime(getState()) - PEER_MAX_AGE_MS;
-    const staleIds = listActiveMatchIds(getState()).filter(
+    const staleIds = selectActiveMatchIds(getState()).filter(
       (matchId) => (getState().conversations.peers[matchId]?.fetchedAt ?? 0) < oldestFreshTime,
     );
     const requests = chunk(staleIds, CHAT_LIMITS.maxPeersPerRequest).map(async (matchIds) => {
       const response = await dispatch(callOperation('getMatchPeers', { matchIds }));
       // A match can end while its request is in flight.
-      const activeIds = listActiveMatchIds(getState());
+      const activeIds = selectActiveMatchIds(getState());
       const peers = response.peers.filter((peer) => activeIds.includes(peer.matchId));
       dispatch(peersLoaded({ peers, fetchedAt: getServerTime(getState()) }));
     });

@@ -133,7 +133,7 @@ export const conversationsSlice = createSlice({
     builder.addCase(outboxItemRefused, (state, { payload: item }) => {
       if (isMessageItem(item)) {
         state.settledItems.push({ ...item, delivery: { status: 'failed', refusal: item.refusal } });
-      } else if (item.type === 'unmatchMember') {
+      } else if (item.type === 'unmatchMember' || item.type === 'blockMember') {
         state.removedPeerIds = without(state.removedPeerIds, item.input.userId);
       }
     });

@@ -1,5 +1,6 @@
 import { GAME_NAMES } from '@daylit/domain/chat/games';
 import type { GameSetup } from '@daylit/domain/chat/gameSchemas';
+import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import type { GameType } from '@daylit/domain/model/messages';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,7 +36,12 @@ export function GameComposerLayout({
   children,
 }: GameComposerLayoutProps) {
   const navigation = useRootNavigation();
-  const { cost, creditCount, isQueued, sendGame } = useGameSender(matchId, game, hasInput);
+  const { cost, creditCount, hasEnded, isQueued, sendGame } = useGameSender(
+    matchId,
+    game,
+    hasInput,
+  );
+  const shownError = hasEnded ? describeRefusal({ code: 'conversationEnded' }) : error;
   const paidLabel = creditCount > 0 ? 'Send for 1 credit' : 'Get credits and send';
 
   function submitGame() {
@@ -45,8 +51,8 @@ export function GameComposerLayout({
 
   const footer = (
     <>
-      {error ? (
-        <FieldError message={error} />
+      {shownError ? (
+        <FieldError message={shownError} />
       ) : (
         <AppText
           variant="caption"
@@ -60,6 +66,7 @@ export function GameComposerLayout({
       <Button
         label={cost === 'credit' ? paidLabel : 'Send game'}
         busy={isQueued}
+        disabled={hasEnded}
         onPress={submitGame}
       />
     </>

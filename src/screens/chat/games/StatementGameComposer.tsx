@@ -3,6 +3,7 @@ import { GAME_LIMITS } from '@daylit/domain/limits/chat';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { TextField } from '../../../components/TextField';
+import { spacing } from '../../../config/theme';
 import { useGameValidation } from '../../../hooks/chat/useGameValidation';
 import type { DisplayedImage } from '../../../services/imageSources';
 import { GameComposerLayout } from './GameComposerLayout';
@@ -65,11 +66,11 @@ export function StatementGameComposer({ matchId, peerName, game }: StatementGame
       game={game}
       instructions={`${introduction} We shuffle them, and ${peerName} gets one guess.`}
       hasInput={statements.some((statement) => statement.trim() !== '')}
-      error={firstError && (findFieldError('photo') ?? 'Check the fields marked in red.')}
+      error={firstError && (findFieldError('photo') ?? 'Check the marked fields.')}
       onSubmit={submitStatements}
     >
       {game === 'guessStory' && <GamePhotoPicker selectedId={photo?.id} onSelect={setPhoto} />}
-      <View>
+      <View style={styles.fields}>
         {fields.map(({ label, placeholder }, index) => {
           const isLast = index === fields.length - 1;
           return (
@@ -98,5 +99,6 @@ export function StatementGameComposer({ matchId, peerName, game }: StatementGame
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
   input: { minHeight: 68 },
 });

@@ -1,5 +1,4 @@
 import { countEqualChoices, type GameCost } from '@daylit/domain/chat/games';
-import { GAME_LIMITS } from '@daylit/domain/limits/chat';
 import type { GameMessage, GameType } from '@daylit/domain/model/messages';
 import type { IconName } from '../../../components/Icon';
 
@@ -19,17 +18,17 @@ export interface OptionResult {
 export const GAME_DISPLAY: Record<GameType, { icon: IconName; summary: string; task: string }> = {
   thisOrThat: {
     icon: 'scale-balanced',
-    summary: `${GAME_LIMITS.thisOrThatPairCount} quick picks. See where you agree.`,
+    summary: 'See where you agree',
     task: 'Pick one from each pair',
   },
   guessStory: {
     icon: 'image',
-    summary: `One photo, ${GAME_LIMITS.statementCount} stories. Which is true?`,
+    summary: 'What’s behind the photo?',
     task: 'Which story is true?',
   },
   twoTruths: {
     icon: 'masks-theater',
-    summary: 'Two truths and a lie. Can they tell?',
+    summary: 'Can they spot your lie?',
     task: 'Which one is the lie?',
   },
 };

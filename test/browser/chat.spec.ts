@@ -1,0 +1,210 @@
+import { range } from 'es-toolkit';
+import {
+  getBubbles,
+  getMatchEntry,
+  getMessageInput,
+  getMessageList,
+  openChat,
+  openMatches,
+  sendText,
+} from '../support/browser/chat';
+import { setAirplaneMode } from '../support/browser/device';
+import { expect, test } from '../support/browser/fixtures';
+import { pressButton } from '../support/browser/signUp';
+import { createMatchedPair, setMemberStatus, storeConversation } from '../support/chatFixtures';
+import { writeMessages } from '../../dev/seed/seedMessages';
+
+function readDeviceStorage(page): Promise<string> {
+  return page.evaluate(() => Object.values(localStorage).join());
+}
+
+async function readStoredTexts(server, matchId: string) {
+  const conversation = server.firestore.collection('messages').where('channelId', '==', matchId);
+  return (await conversation.orderBy('createdAt').get()).docs.map((message) => message.get('text'));
+}
+
+/** Sam's phone, showing a chat in which Maya has written once. */
+async function openStartedChat(server, openPhone) {
+  const pair = await createMatchedPair(server);
+  await storeConversation(server, pair.matchId, [[pair.maya, 'Hello Sam']]);
+  const page = await openPhone(pair.sam);
+  await openChat(page, 'Maya');
+  await expect(getBubbles(page)).toHaveText(['Hello Sam']);
+  return { ...pair, page };
+}
+
+test('a new message is unread in the list and on the tab until it is opened', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, maya, matchId } = await openStartedChat(server, openPhone);
+  const unreadTab = page.getByRole('tab', { name: 'Matches, new activity' });
+  await pressButton(page, 'Back');
+  await expect(getMatchEntry(page, 'Maya')).toHaveAccessibleName(/^Maya, your turn, Hello Sam/);
+
+  await storeConversation(server, matchId, [[maya, 'Coffee?']]);
+  await expect(getMatchEntry(page, 'Maya')).toHaveAccessibleName(/unread, your turn, Coffee\?/);
+  await expect(unreadTab).toBeVisible();
+
+  await getMatchEntry(page, 'Maya').click();
+  await expect(getBubbles(page)).toHaveCount(2);
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('tab', { name: 'Matches', exact: true })).toBeVisible();
+});
+
+test('messages sent offline, with a restart between, arrive once and in order', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, matchId } = await openStartedChat(server, openPhone);
+  await setAirplaneMode(page, true);
+  await sendText(page, 'A');
+  await sendText(page, 'B');
+  await page.reload();
+  await openChat(page, 'Maya');
+  await sendText(page, 'C');
+  await expect(page.getByText('Sending…')).toBeVisible();
+
+  await setAirplaneMode(page, false);
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await expect(getBubbles(page)).toHaveText(['C', 'B', 'A', 'Hello Sam']);
+  expect(await readStoredTexts(server, matchId)).toEqual(['Hello Sam', 'A', 'B', 'C']);
+});
+
+test('a message whose acknowledgement was lost does not show as failed', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, sam, matchId } = await openStartedChat(server, openPhone);
+  await setAirplaneMode(page, true);
+  await sendText(page, 'A');
+  await sendText(page, 'B');
+  const [, id] = /"text":"A"},"id":"([\w-]+)"/.exec(await readDeviceStorage(page));
+  await writeMessages(server.context, [
+    { id, channelId: matchId, senderId: sam.id, text: 'A', sentAt: Date.now() },
+  ]);
+
+  await setAirplaneMode(page, false);
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await expect(getBubbles(page)).toHaveText(['B', 'A', 'Hello Sam']);
+  await expect(page.getByText('Not sent')).toHaveCount(0);
+});
+
+test('a refused message says why, keeps its text and can be sent again', async ({
+  server,
+  openPhone,
+  allowConsoleErrors,
+}) => {
+  allowConsoleErrors(/status of 400/);
+  const { page, maya, matchId } = await openStartedChat(server, openPhone);
+  await setAirplaneMode(page, true);
+  await sendText(page, 'Still there?');
+  await setMemberStatus(server, maya, 'suspended');
+  await setAirplaneMode(page, false);
+  await expect(
+    page.getByText('Not sent. This person cannot get messages right now.'),
+  ).toBeVisible();
+
+  await setMemberStatus(server, maya, 'active');
+  await pressButton(page, 'Send again');
+  await expect.poll(() => readStoredTexts(server, matchId)).toEqual(['Hello Sam', 'Still there?']);
+  await expect(getMessageInput(page)).toBeVisible();
+});
+
+test('markup, emoji and right-to-left text stay text', async ({ server, openPhone }) => {
+  const { page, matchId } = await openStartedChat(server, openPhone);
+  const texts = ['<img src=x><b>bold</b> **stars** &amp;', '👩🏽‍🚀 🇵🇹', 'مرحبا، كيف حالك؟'];
+  for (const text of texts) await sendText(page, text);
+
+  await expect.poll(() => readStoredTexts(server, matchId)).toEqual(['Hello Sam', ...texts]);
+  await expect(getBubbles(page)).toHaveText([...texts.toReversed(), 'Hello Sam']);
+});
+
+test('a prompt fills the composer, and the draft survives a restart', async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openStartedChat(server, openPhone);
+  await page.getByRole('toolbar', { name: 'Prompts' }).getByRole('button').first().click();
+  await expect(getMessageInput(page)).toHaveValue(/\?$/);
+  const question = await getMessageInput(page).inputValue();
+
+  await pressButton(page, 'Back');
+  await expect(getMatchEntry(page, 'Maya')).toContainText('Draft:');
+  await page.reload();
+  await openChat(page, 'Maya');
+  await expect(getMessageInput(page)).toHaveValue(question);
+});
+
+test('scrolling back loads the history page by page', async ({ server, openPhone }) => {
+  const { sam, maya, matchId } = await createMatchedPair(server);
+  await storeConversation(
+    server,
+    matchId,
+    range(1, 41).map((number) => [maya, `Message ${number}`]),
+  );
+  const page = await openPhone(sam);
+  await openChat(page, 'Maya');
+  const firstMessage = getMessageList(page).getByText('Message 1', { exact: true });
+  await expect(getBubbles(page).first()).toHaveText('Message 40');
+  await expect(firstMessage).toHaveCount(0);
+
+  await getMessageList(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    expect(await firstMessage.count()).toBe(1);
+  }).toPass();
+  await pressButton(page, 'Go to the latest message');
+  await expect(getBubbles(page).first()).toBeInViewport();
+});
+
+test('an unmatch removes the chat for one member and ends it for the other', async ({
+  server,
+  openPhone,
+}) => {
+  const { page: samPage, maya } = await openStartedChat(server, openPhone);
+  const mayaPage = await openPhone(maya);
+  await openChat(mayaPage, 'Sam');
+  await pressButton(mayaPage, 'Chat options');
+  await pressButton(mayaPage, 'Unmatch');
+  await pressButton(mayaPage.getByLabel('Unmatch Sam?'), 'Unmatch');
+
+  await expect(mayaPage.getByText('No matches yet')).toBeVisible();
+  await expect(samPage.getByRole('heading', { name: 'This conversation has ended' })).toBeVisible();
+  for (const page of [samPage, mayaPage]) {
+    await expect.poll(() => readDeviceStorage(page)).not.toContain('Hello Sam');
+  }
+});
+
+test('a conversation that the other member ended can still be reported', async ({
+  server,
+  openPhone,
+}) => {
+  const { sam, maya } = await createMatchedPair(server);
+  await server.call(maya, 'unmatchMember', { userId: sam.id });
+  const page = await openPhone(sam);
+  await openChat(page, 'Former match');
+  await pressButton(page, 'Report');
+  await page.getByText('Harassment').click();
+  await pressButton(page, 'Report and block');
+  await pressButton(page, 'Done');
+
+  await expect(page.getByText('No matches yet')).toBeVisible();
+  const reports = server.firestore.collection('reports').where('reportedId', '==', maya.id);
+  await expect.poll(async () => (await reports.get()).size).toBe(1);
+});
+
+test('the Match modal opens the chat', async ({ server, openPhone }) => {
+  const sam = await server.createMember({ name: 'Sam' });
+  await server.createMatch(sam, await server.createMember({ name: 'Maya' }), {
+    isAcknowledged: false,
+  });
+  const page = await openPhone(sam);
+  await pressButton(page, 'Send message');
+  await expect(page.getByText('Say hello to Maya')).toBeVisible();
+  await sendText(page, 'Hello Maya');
+
+  await pressButton(page, 'Back');
+  await openMatches(page);
+  await expect(getMatchEntry(page, 'Maya')).toContainText('You: Hello Maya');
+});
