@@ -6,7 +6,7 @@ import { iteratePages, MAX_IN_FILTER_VALUES } from '../core/documents';
 import type { JobContext, JobTable } from '../core/job';
 import { evaluateMembers } from './evaluateMembers';
 
-export const MEMBERS_PER_CHECKPOINT = 300;
+const MEMBERS_PER_CHECKPOINT = 300;
 
 /** `jobCheckpoints/recomputeEarnedBadges` */
 interface Checkpoint {

@@ -47,10 +47,11 @@ async function runDeletionSteps(context: ServerContext, userId: string): Promise
   await syncMemberIndex(context, userId);
   await endAllMatches(context, userId);
   await retainSanctions(context, userId);
+  // Before the sign-in is deleted, so that the member cannot rejoin without their sanctions.
+  await anonymizeSafetyRecords(context, userId);
   await deleteSignInData(context, userId);
   if (await findAuthAccount(context, { uid: userId })) await context.auth.deleteUser(userId);
 
-  await anonymizeSafetyRecords(context, userId);
   await deleteChatData(context, userId);
   await deleteMemberImages(context, userId);
   await deleteBillingData(context, userId);
