@@ -19,17 +19,13 @@ import {
 test('acceptance 2: the fresh photo camera offers no gallery', async ({ server, openPhone }) => {
   const page = await openCamera(await openPhone(await server.createMember()));
   const listButtonNames = () =>
-    page
-      .getByRole('button')
-      .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel ?? button.textContent));
+    page.getByRole('button').evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
 
   await expect
     .poll(listButtonNames)
     .toEqual(['Photo tips', 'Close', 'Timer off', 'Take photo', 'Switch to the back camera']);
   await getButton(page, 'Take photo').click();
-  await expect
-    .poll(listButtonNames)
-    .toEqual(['Close', expect.stringMatching(/Retake$/), 'Save photo']);
+  await expect.poll(listButtonNames).toEqual(['Close', 'Retake', 'Save photo']);
 });
 
 test('acceptance 3: a photo captured 91 days ago expires and hides its member', async ({

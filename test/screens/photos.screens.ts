@@ -1,4 +1,4 @@
-import { createTinyImage } from '../../dev/seed/createMember';
+import { renderPortrait } from '../../dev/seed/seedImages';
 import { captureScreen } from '../support/browser/captureScreen';
 import { setAirplaneMode, updateDevice } from '../support/browser/device';
 import { expect, test } from '../support/browser/fixtures';
@@ -33,6 +33,7 @@ test('My Profile', async ({ server, openPhone }) => {
   await getButton(page, 'Recover photo 3').click();
   await captureScreen(page, 'photos-profile-recover');
   await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await scrollToHeading(page, 'Album');
   await captureScreen(page, 'photos-profile-middle');
@@ -102,7 +103,7 @@ test('uploads in progress', async ({ server, openPhone, allowConsoleErrors }) =>
   const page = await openMyProfile(await openPhone(await server.createMember(SAM)));
   let requestCount = 0;
   await page.route('**/photos', (route) => (++requestCount <= 2 ? route.fallback() : undefined));
-  const image = await createTinyImage();
+  const image = await renderPortrait({ seed: SAM.name });
   await pickGalleryFiles(page, [image, Buffer.from('Shopping list'), image, image]);
   await expect(page.getByRole('alert')).toBeVisible();
   await scrollToHeading(page, 'Album');

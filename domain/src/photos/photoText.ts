@@ -10,9 +10,9 @@ export function formatPhotoDuration(durationMs: number): string {
   return dayCount === 1 ? '1 day' : `${dayCount} days`;
 }
 
-/** In the device's time zone. */
+/** In the device's time zone, with non-breaking spaces. */
 export function formatPhotoDate(time: number): string {
-  return format(time, 'd MMMM yyyy');
+  return format(time, 'd\u00a0MMMM\u00a0yyyy');
 }
 
 /** Counts calendar days in the device's time zone, so it agrees with `formatPhotoDate`. */

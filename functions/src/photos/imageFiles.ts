@@ -56,17 +56,6 @@ export async function adoptStagedFiles(
  * Keeps an image's files after its photo is removed, until `releaseImage` is called with the same
  * `holderId` or the owner's account is deleted. Resolves to false when the files are already gone.
  */
-export function holdImage(
-  context: ServerContext,
-  storagePath: string,
-  holderId: string,
-): Promise<boolean> {
-  return commitOptimistically(context, (batch) =>
-    addImageHolder(context, batch, storagePath, holderId),
-  );
-}
-
-/** `holdImage` as part of `batch`, so the hold exists only if the holder is committed too. */
 export async function addImageHolder(
   context: ServerContext,
   batch: WriteBatch,

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
 import { colors, radii, spacing } from '../../config/theme';
+import { useIsCameraVisible } from '../../hooks/photos/useIsCameraVisible';
 import { useShutterTimer } from '../../hooks/photos/useShutterTimer';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -25,14 +25,14 @@ export function LiveCamera({ settings, onSettingsChange, onCapture }: LiveCamera
   const { camera, haptics, crashReporter } = usePorts();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
+  const isVisible = useIsCameraVisible();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [device, setDevice] = useState<{ facing: CameraFacing; hasFlash: boolean } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const timer = useShutterTimer(() => void capturePhoto());
   const isCountingDown = timer.remainingSeconds > 0;
-  const canCapture = device?.facing === settings.facing && isOnline && isFocused && !isCapturing;
+  const canCapture = device?.facing === settings.facing && isOnline && isVisible && !isCapturing;
   useAnnouncement(isCountingDown ? String(timer.remainingSeconds) : null);
 
   async function capturePhoto() {
@@ -75,7 +75,7 @@ export function LiveCamera({ settings, onSettingsChange, onCapture }: LiveCamera
         <camera.Viewfinder
           ref={viewfinderRef}
           facing={settings.facing}
-          isActive={isFocused}
+          isActive={isVisible}
           onReady={({ hasFlash }) => setDevice({ facing: settings.facing, hasFlash })}
           onError={handleError}
           style={StyleSheet.absoluteFill}

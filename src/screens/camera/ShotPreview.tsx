@@ -93,7 +93,13 @@ export function ShotPreview({ shot, onRetake, onSaved, onClose }: ShotPreviewPro
           style={StyleSheet.absoluteFill}
         />
         {!isBusy && (
-          <PhotoPill icon="rotate-left" label="Retake" onPress={onRetake} style={styles.retake} />
+          <PhotoPill
+            icon="rotate-left"
+            label="Retake"
+            accessibilityLabel="Retake"
+            onPress={onRetake}
+            style={styles.retake}
+          />
         )}
       </PhotoFrame>
       {mustReplace ? (

@@ -30,17 +30,19 @@ export function OwnProfileHeader() {
           <AppText variant="dialog" role="none" numberOfLines={2}>
             {user.name}, {age}
           </AppText>
-          <AppText variant="small" tone="secondary">
-            {user.cityName ? `${user.cityName} · ` : ''}
-            <AppText variant="small" tone="accent">
-              Edit&nbsp;profile
+          <View style={styles.wrappingRow}>
+            <AppText variant="small" tone="secondary">
+              {user.cityName}
             </AppText>
-          </AppText>
+            <AppText variant="small" tone="accent">
+              Edit profile
+            </AppText>
+          </View>
         </Touchable>
         <IconButton icon="bag-shopping" label="Store" onPress={() => openStore()} />
         <IconButton icon="gear" label="Settings" onPress={() => navigation.navigate('Settings')} />
       </View>
-      <View style={styles.pillRow}>
+      <View style={styles.wrappingRow}>
         <PlusTag
           size="large"
           label={isSubscriber ? 'Plus member' : 'Get Plus'}
@@ -60,5 +62,10 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginBottom: -spacing.sm },
   identityRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   identity: { flex: 1, marginLeft: spacing.sm },
-  pillRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

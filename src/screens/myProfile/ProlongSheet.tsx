@@ -10,12 +10,11 @@ import { formatPhotoDate, formatPhotoDuration } from '@daylit/domain/photos/phot
 import type { RefusalData } from '@daylit/domain/refusal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, getToneColor } from '../../components/AppText';
+import { AppText, getToneColor, type Tone } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Glow } from '../../components/Glow';
 import { IconDisc } from '../../components/IconDisc';
-import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Photo } from '../../components/Photo';
 import { Sheet } from '../../components/Sheet';
@@ -106,16 +105,36 @@ export function ProlongSheet({ operation, photo, visible, onClose }: ProlongShee
       <AppText tone="secondary" align="center">
         {text} It will still show its true age, and you can do this once per photo.
       </AppText>
-      <Panel divided>
-        <ListRow title={expiryLabel} value={formatPhotoDate(getPhotoExpiry(photo))} />
-        <ListRow title="New date" value={formatPhotoDate(expiresAt)} />
-        <ListRow title={`Your ${credit.title.toLowerCase()}`} value={String(creditCount)} />
+      <Panel style={styles.summary}>
+        <SummaryRow label={expiryLabel} value={formatPhotoDate(getPhotoExpiry(photo))} />
+        <SummaryRow label="New date" value={formatPhotoDate(expiresAt)} tone={credit.tone} />
+        <SummaryRow label={`Your ${credit.title.toLowerCase()}`} value={String(creditCount)} />
       </Panel>
     </Sheet>
   );
 }
 
+type SummaryRowProps = { label: string; value: string; tone?: Tone };
+
+function SummaryRow({ label, value, tone }: SummaryRowProps) {
+  return (
+    <View style={styles.summaryRow}>
+      <AppText tone="secondary">{label}</AppText>
+      <AppText variant="bodyStrong" tone={tone}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+  summaryRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   hero: { alignSelf: 'center', marginVertical: spacing.md },
   photo: { width: 78, height: 104, borderRadius: radii.photo },
   icon: { position: 'absolute', right: -spacing.xl, bottom: -spacing.sm },

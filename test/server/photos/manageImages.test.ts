@@ -1,5 +1,5 @@
 import { deleteMemberImages } from '@daylit/functions/photos/deleteMemberImages';
-import { holdImage, releaseImage } from '@daylit/functions/photos/imageFiles';
+import { addImageHolder, releaseImage } from '@daylit/functions/photos/imageFiles';
 import { describe, expect, it } from 'vitest';
 import { createImageBase64, createPhotoFixture, listRefusalCodes } from './photoFixtures';
 
@@ -74,7 +74,9 @@ describe('held files', () => {
   async function createHeldPhoto() {
     const fixture = await createPhotoFixture();
     const { storagePath } = await fixture.readPhoto();
-    await holdImage(fixture.server.context, storagePath, 'report');
+    const batch = fixture.server.firestore.batch();
+    await addImageHolder(fixture.server.context, batch, storagePath, 'report');
+    await batch.commit();
     return { ...fixture, storagePath };
   }
 
