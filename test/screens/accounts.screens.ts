@@ -1,6 +1,8 @@
+import { DAY_MS } from '@daylit/domain/time';
 import { captureScreen } from '../support/browser/captureScreen';
-import { setAirplaneMode } from '../support/browser/device';
+import { addVirtualAuthenticator, setAirplaneMode, updateDevice } from '../support/browser/device';
 import { expect, test } from '../support/browser/fixtures';
+import { pressSettingsRow } from '../support/browser/pressSettingsRow';
 import {
   createEmailAddress,
   enterCode,
@@ -93,4 +95,44 @@ test('onboarding', async ({ server, openPhone }) => {
   await pressButton(page, 'I agree');
   await expectHeading(page, 'Last step');
   await captureScreen(page, 'accounts-first-photo');
+});
+
+test('passkeys', async ({ server, openPhone }) => {
+  const page = await openPhone(await server.createMember());
+  await addVirtualAuthenticator(page);
+  await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  await setAirplaneMode(page, true);
+  await pressSettingsRow(page, 'Passkeys');
+  await expectHeading(page, 'That didn’t load');
+  await captureScreen(page, 'accounts-passkeys-offline');
+
+  await setAirplaneMode(page, false);
+  await expectHeading(page, 'No passkeys yet');
+  await captureScreen(page, 'accounts-passkeys-empty');
+  await pressButton(page, 'Add a passkey');
+  await expect(page.getByText('Not used yet')).toBeVisible();
+  await captureScreen(page, 'accounts-passkeys');
+  await pressButton(page, /^Remove Passkey/);
+  await captureScreen(page, 'accounts-passkeys-removal');
+  await pressButton(page, 'Remove');
+  await expectHeading(page, 'No passkeys yet');
+});
+
+test('location', async ({ server, openPhone }) => {
+  const member = await server.createMember();
+  await server.collections.users
+    .doc(member.id)
+    .update({ locationSource: 'city', cityName: 'Porto', manualCitySetAt: Date.now() - DAY_MS });
+  const page = await openPhone(member, { device: { location: 'slow' } });
+  await pressSettingsRow(page, 'Location');
+  await captureScreen(page, 'accounts-location-city');
+
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('Your phone couldn’t find you')).toBeVisible();
+  await captureScreen(page, 'accounts-location-unavailable');
+
+  await updateDevice(page, { location: 'available' });
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('It updates each time you open Daylit')).toBeVisible();
+  await captureScreen(page, 'accounts-location-device');
 });
