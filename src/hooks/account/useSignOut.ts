@@ -5,17 +5,18 @@ import { useClearAccount } from './useClearAccount';
 
 const UNSENT_WARNING = {
   title: 'Some things haven’t been sent',
-  message: 'If you sign out now, your drafts and unsent messages, likes and changes will be lost.',
+  message: 'If you sign out now, your drafts and anything else that hasn’t been sent will be lost.',
 };
 const ONBOARDING_WARNING = {
   title: 'Your profile isn’t finished',
   message: 'If you sign out now, your answers so far will be lost.',
 };
 
-function selectSignOutWarning({ account, onboarding, outbox, conversations }: RootState) {
+function selectSignOutWarning({ account, onboarding, outbox, conversations, notices }: RootState) {
   if (!account.user && onboarding.name !== '') return ONBOARDING_WARNING;
   const hasUnsentData =
     outbox.items.length > 0 ||
+    notices.deferredReports.length > 0 ||
     Object.keys(conversations.drafts).length > 0 ||
     conversations.settledItems.some(({ delivery }) => delivery.status === 'failed');
   return hasUnsentData ? UNSENT_WARNING : null;
