@@ -63,7 +63,14 @@ test('deck, profile and match', async ({ server, openPhone }) => {
   await page.mouse.up();
   await expect(page.getByText('You and Maya matched')).toBeVisible();
   await captureScreen(page, 'discover-match');
-  await page.getByRole('button', { name: 'Keep browsing' }).click();
+  await page.getByRole('button', { name: 'Send message' }).click();
+  await page.getByRole('button', { name: 'Chat options' }).click();
+  await page.getByRole('button', { name: 'View profile' }).click();
+  await expect(page.getByRole('button', { name: 'Send message' })).toBeVisible();
+  await scrollToHeading(page, 'Album');
+  await captureScreen(page, 'discover-profile-matched');
+  await page.reload();
+  await expectTopCard(page, 'Inês');
 
   await pressDeckButton(page, 'Pass');
   await expectEmptyDeck(page);

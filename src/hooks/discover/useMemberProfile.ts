@@ -28,9 +28,13 @@ export function useMemberProfile(userId: string, cachedCard: MemberCard | undefi
 
   const card = isUnavailable ? undefined : (data?.card ?? cachedCard);
   const isUnanswered = data?.hasSwiped === false && !isHidden && !isOwnProfile;
+  const matchId = data?.matchId ?? null;
+  const isRelationshipKnown = data !== undefined || isInDeck;
   return {
     card: card && removeExpiredPhotos(card, now),
-    matchId: data?.matchId ?? null,
+    matchId,
+    /** Undefined until it is known whether the two have matched. */
+    hasAlbumAccess: isRelationshipKnown ? isOwnProfile || matchId !== null : undefined,
     canSwipe: isInDeck || isUnanswered,
     isOwnProfile,
     isUnavailable,

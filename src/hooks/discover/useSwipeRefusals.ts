@@ -47,7 +47,7 @@ function describeSwipeRefusal(refusal: RefusalData): string {
     return 'Someone you liked is no longer available. That like cost you nothing.';
   }
   if (refusal.code === 'alreadySwiped') {
-    return 'You had already answered someone on another device, so that answer stands.';
+    return 'You had already answered someone, so your first answer stands.';
   }
   return `${describeRefusal(refusal)} Anyone you missed is back in Discover.`;
 }

@@ -7,6 +7,7 @@ import type { CardHandlers } from './DeckCardFace';
 import { SwipeCard } from './SwipeCard';
 
 const PREFETCHED_CARD_COUNT = 20;
+const NO_CARDS: readonly MemberCard[] = [];
 
 type CardStackProps = CardHandlers & { cards: readonly MemberCard[] };
 
@@ -30,7 +31,7 @@ export function CardStack({ cards, ...handlers }: CardStackProps) {
   }, []);
 
   // A card that was not yet rendered mounts after the frame that shows the new top card.
-  const deferredCards = useDeferredValue(cards);
+  const deferredCards = useDeferredValue(cards, NO_CARDS);
   const [topCard, nextCard] = cards;
   const isNextCardDue = deferredCards.slice(0, 2).some(({ id }) => id === nextCard?.id);
   usePrefetchPhotos(useMemo(() => listUpcomingPhotos(deferredCards), [deferredCards]));

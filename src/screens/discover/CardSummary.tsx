@@ -30,7 +30,10 @@ export const CardSummary = memo(function CardSummary({ card, variant = 'deck' }:
   const { height, fontScale } = useWindowDimensions();
   const { isOwnCard, sharedBadges, orderedBadges, unmetPreferences } = useCardComparison(card);
   const isCompact = height / fontScale < COMPACT_HEIGHT;
-  const shownBadges = isCompact ? orderedBadges.slice(0, COMPACT_BADGE_COUNT) : orderedBadges;
+  const hasLabels = card.superLikedYou || unmetPreferences.length > 0;
+  const compactBadgeCount = hasLabels ? 0 : COMPACT_BADGE_COUNT;
+  const shownBadges = isCompact ? orderedBadges.slice(0, compactBadgeCount) : orderedBadges;
+  const labelSize = isCompact ? 'small' : 'regular';
   const isInDeck = variant === 'deck';
   const details = compact([
     card.isVisiting && 'Visiting',
@@ -47,10 +50,14 @@ export const CardSummary = memo(function CardSummary({ card, variant = 'deck' }:
     >
       <ChipRow>
         {card.superLikedYou && (
-          <PhotoPill icon="star" iconTone="superLike" label="Super liked you" />
+          <PhotoPill size={labelSize} icon="star" iconTone="superLike" label="Super liked you" />
         )}
         {isInDeck && unmetPreferences.length > 0 && (
-          <PhotoPill icon="sliders" label={describeUnmetPreferences(unmetPreferences)} />
+          <PhotoPill
+            size={labelSize}
+            icon="sliders"
+            label={describeUnmetPreferences(unmetPreferences)}
+          />
         )}
       </ChipRow>
       <View style={styles.row}>
@@ -60,17 +67,17 @@ export const CardSummary = memo(function CardSummary({ card, variant = 'deck' }:
         <AppText variant="title" role={undefined} style={styles.age}>
           {card.age}
         </AppText>
-        <EarnedBadgeIcons levels={card.earnedLevels} />
+        <EarnedBadgeIcons levels={card.earnedLevels} size={isCompact ? 14 : 18} />
         {isInDeck && (
           <View style={styles.profileHint}>
-            <IconDisc icon="chevron-up" size={36} />
+            <IconDisc icon="chevron-up" size={isCompact ? 28 : 36} />
           </View>
         )}
       </View>
       <View style={styles.detailRow}>
         <Icon name={card.isVisiting ? 'plane' : 'location-dot'} size={12} tone="secondary" />
         <AppText
-          variant="small"
+          variant={isCompact ? 'caption' : 'small'}
           tone="secondary"
           maxFontSizeMultiplier={1.5}
           style={styles.shrinking}
@@ -78,7 +85,7 @@ export const CardSummary = memo(function CardSummary({ card, variant = 'deck' }:
           {details.join(' · ')}
         </AppText>
       </View>
-      {isInDeck && (
+      {isInDeck && shownBadges.length > 0 && (
         <ChipRow style={styles.badges}>
           {shownBadges.map((badge) => (
             <BadgeChip

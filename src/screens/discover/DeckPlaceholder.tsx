@@ -48,9 +48,7 @@ function NoOneNearby() {
       icon="sun"
       title="No one new nearby"
       text={
-        hasHardFilters
-          ? 'You’ve seen everyone who fits your hard filters.'
-          : 'You’ve seen everyone for now. Look further, or come back later.'
+        hasHardFilters ? 'Hard filters may be hiding people.' : 'Look further, or come back later.'
       }
       actions={[
         { label: 'Widen filters', icon: 'sliders', onPress: widenFilters, busy: isWidening },

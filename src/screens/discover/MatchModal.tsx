@@ -3,13 +3,14 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BadgeChip } from '../../components/BadgeChip';
-import { Button } from '../../components/Button';
+import { ButtonStack } from '../../components/ButtonStack';
 import { ChipRow } from '../../components/ChipRow';
 import { Overlay } from '../../components/Overlay';
 import { Screen } from '../../components/Screen';
 import { colors, spacing } from '../../config/theme';
 import { useCardComparison } from '../../hooks/discover/useCardComparison';
 import { useUnseenMatch } from '../../hooks/discover/useUnseenMatch';
+import { useIsCompactHeight } from '../../hooks/plus/useIsCompactHeight';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePorts } from '../../hooks/usePorts';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -52,6 +53,8 @@ type MatchAnnouncementProps = {
 function MatchAnnouncement({ card, onSendMessage, onKeepBrowsing }: MatchAnnouncementProps) {
   const { haptics } = usePorts();
   const { sharedBadges } = useCardComparison(card);
+  const isCompact = useIsCompactHeight();
+  const size = isCompact ? 'medium' : 'large';
   const title = `You and ${card.name} matched`;
   useAnnouncement(title);
   useEffect(() => haptics.playSuccess(), [haptics]);
@@ -59,20 +62,23 @@ function MatchAnnouncement({ card, onSendMessage, onKeepBrowsing }: MatchAnnounc
   return (
     <Screen
       scroll
+      scrollProps={{ tabIndex: 0 }}
       contentStyle={styles.content}
       footer={
-        <>
-          <Button label="Send message" onPress={onSendMessage} />
-          <Button label="Keep browsing" variant="secondary" onPress={onKeepBrowsing} />
-        </>
+        <ButtonStack
+          actions={[
+            { label: 'Send message', size, onPress: onSendMessage },
+            { label: 'Keep browsing', size, onPress: onKeepBrowsing },
+          ]}
+        />
       }
     >
-      <MatchPortraits peerPhoto={card.photos[0]} />
+      <MatchPortraits isCompact={isCompact} peerPhoto={card.photos[0]} />
       <View style={styles.text}>
-        <AppText variant="hero" align="center">
+        <AppText variant={isCompact ? 'dialog' : 'hero'} align="center">
           {title}
         </AppText>
-        <AppText tone="secondary" align="center">
+        <AppText variant={isCompact ? 'small' : 'body'} tone="secondary" align="center">
           Your albums are now open to each other.
         </AppText>
       </View>

@@ -15,15 +15,16 @@ import { useMainPhoto } from '../../hooks/useMainPhoto';
 import type { DisplayedImage } from '../../services/imageSources';
 
 const ENTRY_SPRING = { damping: 13, stiffness: 110, mass: 1 };
+const GLOW_SPREAD = 110;
 const TILT_DEGREES = 8;
 const ASPECT_RATIO = 0.69;
 
 type PortraitImage = DisplayedImage | null | undefined;
 
-type MatchPortraitsProps = { peerPhoto: PortraitImage };
+type MatchPortraitsProps = { peerPhoto: PortraitImage; isCompact: boolean };
 
 /** The two members' photos, which slide together under a heart. */
-export function MatchPortraits({ peerPhoto }: MatchPortraitsProps) {
+export function MatchPortraits({ peerPhoto, isCompact }: MatchPortraitsProps) {
   const ownPhoto = useMainPhoto();
   const progress = useSharedValue(0);
   const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
@@ -31,7 +32,7 @@ export function MatchPortraits({ peerPhoto }: MatchPortraitsProps) {
 
   return (
     <View aria-hidden style={styles.pair}>
-      <Glow color={colors.accent} intensity={0.45} spread={110} />
+      <Glow color={colors.accent} intensity={0.45} spread={isCompact ? spacing.xxl : GLOW_SPREAD} />
       <Portrait image={ownPhoto} side={-1} progress={progress} />
       <Portrait image={peerPhoto} side={1} progress={progress} />
       <Animated.View style={[styles.heart, heartStyle]}>

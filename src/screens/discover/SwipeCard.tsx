@@ -45,7 +45,7 @@ export const SwipeCard = memo(function SwipeCard({
       <Animated.View
         testID={isTop ? 'top-card' : undefined}
         aria-hidden={!isTop}
-        style={[styles.card, !isTop && styles.inert, cardStyle]}
+        style={[styles.card, exitKind && styles.exiting, cardStyle]}
       >
         <DeckCardFace card={card} hasControls={hasControls} {...handlers} />
         {(hasControls || exitKind) && <SwipeStamps offset={offset} />}
@@ -56,5 +56,5 @@ export const SwipeCard = memo(function SwipeCard({
 
 const styles = StyleSheet.create({
   card: { position: 'absolute', inset: 0 },
-  inert: { pointerEvents: 'none' },
+  exiting: { pointerEvents: 'none' },
 });

@@ -14,7 +14,11 @@ import {
 
 const PHOTO_HEIGHT_FRACTION = 0.58;
 
-type ProfileDetailsProps = { card: MemberCard; hasAlbumAccess: boolean; showsReasons: boolean };
+type ProfileDetailsProps = {
+  card: MemberCard;
+  hasAlbumAccess: boolean | undefined;
+  showsReasons: boolean;
+};
 
 export function ProfileDetails({ card, hasAlbumAccess, showsReasons }: ProfileDetailsProps) {
   const { height } = useWindowDimensions();
@@ -30,7 +34,9 @@ export function ProfileDetails({ card, hasAlbumAccess, showsReasons }: ProfileDe
       <IdentityBadgeSection card={card} />
       <EarnedLevelSection card={card} />
       {showsReasons && <RankingReasonSection card={card} />}
-      <AlbumSection userId={card.id} name={card.name} isUnlocked={hasAlbumAccess} />
+      {hasAlbumAccess !== undefined && (
+        <AlbumSection userId={card.id} name={card.name} isUnlocked={hasAlbumAccess} />
+      )}
     </View>
   );
 }

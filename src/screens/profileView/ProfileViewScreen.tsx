@@ -45,7 +45,7 @@ export function ProfileViewScreen({ navigation, route }: RootScreenProps<'Profil
       return (
         <ProfileDetails
           card={card}
-          hasAlbumAccess={isOwnProfile || matchId !== null}
+          hasAlbumAccess={profile.hasAlbumAccess}
           showsReasons={canSwipe}
         />
       );
