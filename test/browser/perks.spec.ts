@@ -120,7 +120,7 @@ test('travel, from the Paywall, shows a visitor at the destination until they go
     .click();
   await expectTopCard(page, 'Maya');
 
-  const mayaPage = await openPhone(maya);
+  const mayaPage = await openPhone(maya, { device: { position: MURMANSK } });
   await expectTopCard(mayaPage, 'Sam');
   await expect(getTopCard(mayaPage).getByText('Visiting')).toBeVisible();
 

@@ -21,6 +21,6 @@ export function useLapseToast(): void {
   useEffect(() => {
     if (!isDue) return;
     dispatch(lapseAnnounced(lapsedAt));
-    showToast('Your Plus subscription is over. Travel mode and hard filters are off.');
+    showToast('Your subscription has ended, so travel and hard filters are off.');
   }, [dispatch, isDue, lapsedAt, showToast]);
 }

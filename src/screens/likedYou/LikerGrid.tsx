@@ -1,4 +1,6 @@
 import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
+import type { MemberCard } from '@daylit/domain/contract/cards';
+import type { SwipeKind } from '@daylit/domain/model/matching';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -12,6 +14,8 @@ import { BoostSheet } from '../boost/BoostSheet';
 import { LikerTile } from './LikerTile';
 
 const COLUMN_COUNT = 2;
+/** The next tile moves under the finger, so a double tap must not answer it too. */
+const ANSWER_COOLDOWN_MS = 400;
 
 type LikerGridProps = { contentStyle: StyleProp<ViewStyle> };
 
@@ -20,8 +24,15 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
   const swipeCard = useSwipe();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isBoostSheetOpen, setIsBoostSheetOpen] = useState(false);
+  const [isCoolingDown, setIsCoolingDown] = useState(false);
   const cardCount = cards.length;
   const retryLoading = () => void reloadPages();
+
+  function answerLike(card: MemberCard, kind: SwipeKind) {
+    if (!swipeCard(card, kind)) return;
+    setIsCoolingDown(true);
+    setTimeout(() => setIsCoolingDown(false), ANSWER_COOLDOWN_MS);
+  }
 
   function refreshGrid() {
     setIsRefreshing(true);
@@ -59,7 +70,7 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
         keyExtractor={(card) => card.id}
         renderItem={({ item, index }) => (
           <>
-            <LikerTile card={item} onSwipe={(kind) => swipeCard(item, kind)} />
+            <LikerTile card={item} onSwipe={(kind) => answerLike(item, kind)} />
             {index === cardCount - 1 && cardCount % COLUMN_COUNT > 0 && (
               <View style={styles.emptyCell} />
             )}
@@ -71,7 +82,7 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
         refreshing={isRefreshing}
         onRefresh={refreshGrid}
         indicatorStyle="white"
-        columnWrapperStyle={styles.row}
+        columnWrapperStyle={[styles.row, isCoolingDown && styles.inertRow]}
         contentContainerStyle={contentStyle}
       />
       <BoostSheet visible={isBoostSheetOpen} onClose={() => setIsBoostSheetOpen(false)} />
@@ -81,5 +92,6 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
+  inertRow: { pointerEvents: 'none' },
   emptyCell: { flex: 1 },
 });

@@ -24,14 +24,14 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
   const whereabouts = card.isVisiting ? 'Visiting' : `${card.distanceKm} km away`;
 
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, card.superLikedYou && styles.superLikeTile]}>
       <Touchable
         label={`${card.name}, ${card.age}, ${whereabouts}${card.superLikedYou ? ', super liked you' : ''}`}
         onPress={() => navigation.navigate('ProfileView', { userId: card.id, card })}
         style={styles.photo}
       >
         {photo && <Photo image={photo} style={StyleSheet.absoluteFill} />}
-        <View style={styles.pills}>
+        <View style={styles.photoAge}>
           {photo && (
             <PhotoPill
               size="small"
@@ -39,11 +39,11 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
               left={<FreshnessRing fraction={getRemainingFraction(photo, now)} />}
             />
           )}
+        </View>
+        <GradientView direction="vertical" colors={gradients.photoScrim} style={styles.caption}>
           {card.superLikedYou && (
             <PhotoPill size="small" icon="star" iconTone="superLike" label="Super like" />
           )}
-        </View>
-        <GradientView direction="vertical" colors={gradients.photoScrim} style={styles.caption}>
           <View style={styles.nameRow}>
             <AppText variant="button" numberOfLines={1} style={styles.name}>
               {card.name}
@@ -70,8 +70,14 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+  superLikeTile: {
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineColor: colors.superLike,
+  },
   photo: { aspectRatio: 0.8, justifyContent: 'space-between' },
-  pills: { gap: spacing.xs, padding: spacing.sm },
+  photoAge: { padding: spacing.sm },
   caption: { paddingTop: spacing.xxl, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
   nameRow: { flexDirection: 'row', gap: 6 },
   name: { flexShrink: 1 },

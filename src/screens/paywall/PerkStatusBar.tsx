@@ -1,6 +1,6 @@
 import { formatDuration } from '@daylit/domain/formatDuration';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../config/theme';
 import { useBoostRemainingMs } from '../../hooks/plus/useBoost';
@@ -13,7 +13,7 @@ import { PERK_COPY } from './perkCopy';
 
 type PerkStatusBarProps = { style?: StyleProp<ViewStyle> };
 
-/** One row with its own gutter. It takes no space while no boost, incognito or trip is on. */
+/** Has its own gutter, and takes no space while no boost, incognito or trip is on. */
 export function PerkStatusBar({ style }: PerkStatusBarProps) {
   const { isIncognito, isIncognitoLapsed, travelCityName, returnHome, isPending } =
     usePerkSwitches();
@@ -25,12 +25,7 @@ export function PerkStatusBar({ style }: PerkStatusBarProps) {
   return (
     <>
       {(boostRemainingMs > 0 || isIncognito || travelCityName !== null) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={[styles.bar, style]}
-          contentContainerStyle={styles.pills}
-        >
+        <View style={[styles.bar, style]}>
           {boostRemainingMs > 0 && (
             <StatusPill
               icon="bolt"
@@ -59,7 +54,7 @@ export function PerkStatusBar({ style }: PerkStatusBarProps) {
               <StatusPill icon="house" label="Back home" busy={isPending} onPress={returnHome} />
             </>
           )}
-        </ScrollView>
+        </View>
       )}
       <BoostSheet visible={openOverlay === 'boost'} onClose={closeOverlay} />
       <IncognitoDialog visible={openOverlay === 'incognito'} onClose={closeOverlay} />
@@ -68,6 +63,11 @@ export function PerkStatusBar({ style }: PerkStatusBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  pills: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
 });

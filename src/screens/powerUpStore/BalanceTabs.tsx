@@ -1,5 +1,5 @@
 import { POWER_UPS, type PowerUp } from '@daylit/domain/model/billing';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -7,10 +7,14 @@ import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useAccountDocument } from '../../hooks/useAccount';
 import { POWER_UP_COPY } from './powerUpCopy';
 
+/** In a narrower window the five titles do not fit in one row. */
+const MIN_TITLED_WIDTH = 360;
+
 type BalanceTabsProps = { selected: PowerUp; onSelect: (powerUp: PowerUp) => void };
 
 export function BalanceTabs({ selected, onSelect }: BalanceTabsProps) {
   const balance = useAccountDocument('balance');
+  const hasTitles = useWindowDimensions().width >= MIN_TITLED_WIDTH;
   return (
     <View role="tablist" aria-label="Your power-ups" style={styles.tabs}>
       {POWER_UPS.map((powerUp) => {
@@ -31,9 +35,11 @@ export function BalanceTabs({ selected, onSelect }: BalanceTabsProps) {
                 {balance?.[powerUp] ?? '–'}
               </AppText>
             </View>
-            <AppText variant="caption" tone={isSelected ? 'onLight' : 'secondary'}>
-              {title}
-            </AppText>
+            {hasTitles && (
+              <AppText variant="caption" tone={isSelected ? 'onLight' : 'secondary'}>
+                {title}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
