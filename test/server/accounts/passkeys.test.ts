@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@daylit/domain/time';
 import { deleteSignInData } from '@daylit/functions/signIn/deleteSignInData';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, it } from 'vitest';
+import { createAuthenticator } from '../../support/createAuthenticator';
 import { createTestServer, type TestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
-import { createAuthenticator } from './createAuthenticator';
 import { getTokenUserId } from './getTokenUserId';
 
 let server: TestServer;

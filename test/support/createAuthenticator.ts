@@ -1,14 +1,17 @@
+import type { ServerSettings } from '@daylit/functions/ports';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+
+type CeremonyOptions = { challenge: string };
 
 const USER_PRESENT_AND_VERIFIED = 0x05;
 const HAS_CREDENTIAL_DATA = 0x40;
 
-const hashBytes = (data) => createHash('sha256').update(data).digest();
-const encodeBytes = (bytes) => Buffer.from(bytes).toString('base64url');
+const hashBytes = (data: string | Buffer) => createHash('sha256').update(data).digest();
+const encodeBytes = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64url');
 
 /** A software ES256 authenticator. Its signature count stays 0, like that of a synced passkey. */
-export function createAuthenticator(settings, credentialId = randomBytes(16)) {
+export function createAuthenticator(settings: ServerSettings, credentialId = randomBytes(16)) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const identity = {
     id: encodeBytes(credentialId),
@@ -16,14 +19,14 @@ export function createAuthenticator(settings, credentialId = randomBytes(16)) {
     type: 'public-key',
   };
 
-  const createClientData = (type, challenge, origin = settings.passkeyOrigins[0]) =>
+  const createClientData = (type: string, challenge: string, origin = settings.passkeyOrigins[0]) =>
     Buffer.from(JSON.stringify({ type, challenge, origin }));
-  const createAuthenticatorData = (flags) =>
+  const createAuthenticatorData = (flags: number) =>
     Buffer.concat([hashBytes(settings.passkeyRelyingPartyId), Buffer.from([flags, 0, 0, 0, 0])]);
 
-  function createCredential({ challenge }) {
-    const { x, y } = publicKey.export({ format: 'jwk' });
-    const coseKey = new Map([
+  function createCredential({ challenge }: CeremonyOptions) {
+    const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
+    const coseKey = new Map<number, number | Uint8Array>([
       [1, 2],
       [3, -7],
       [-1, 1],
@@ -37,7 +40,9 @@ export function createAuthenticator(settings, credentialId = randomBytes(16)) {
       credentialId,
       isoCBOR.encode(coseKey),
     ]);
-    const attestation = new Map(Object.entries({ fmt: 'none', attStmt: new Map(), authData }));
+    const attestation = new Map(
+      Object.entries({ fmt: 'none', attStmt: new Map<string, never>(), authData }),
+    );
     const response = {
       clientDataJSON: encodeBytes(createClientData('webauthn.create', challenge)),
       attestationObject: encodeBytes(isoCBOR.encode(attestation)),
@@ -45,7 +50,7 @@ export function createAuthenticator(settings, credentialId = randomBytes(16)) {
     return { challenge, credential: { ...identity, response } };
   }
 
-  function createAssertion({ challenge }, origin?) {
+  function createAssertion({ challenge }: CeremonyOptions, origin?: string) {
     const clientData = createClientData('webauthn.get', challenge, origin);
     const authenticatorData = createAuthenticatorData(USER_PRESENT_AND_VERIFIED);
     const signature = sign(
