@@ -41,6 +41,7 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const isFollowingDevice = user.locationSource === 'device' && hasDevicePosition !== false;
+  const canChooseCity = cityState.phase !== 'locked';
   const cityNotice = isFollowingDevice ? null : describeCityState(cityState);
 
   function describeSource(): string {
@@ -79,7 +80,7 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
     {
       label: 'Choose a city',
       icon: 'magnifying-glass',
-      disabled: cityState.phase === 'locked',
+      disabled: !canChooseCity,
       onPress: () => setIsSearchOpen(true),
     },
   ] as const;
@@ -91,7 +92,11 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
       footer={!isFollowingDevice && <ButtonStack actions={actions} />}
       contentStyle={styles.content}
     >
-      <LocatorFailureBanner failure={failure} onOpenSettings={openSystemSettings} />
+      <LocatorFailureBanner
+        failure={failure}
+        canChooseCity={canChooseCity}
+        onOpenSettings={openSystemSettings}
+      />
       {cityNotice ? <Banner icon="clock" text={cityNotice} /> : null}
       <LocationSummary title={user.cityName} text={describeSource()} />
       <Panel divided>

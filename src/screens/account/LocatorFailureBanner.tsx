@@ -3,15 +3,24 @@ import type { LocatorFailure } from '../../hooks/account/useDeviceLocator';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const FAILURE_TEXTS: Record<LocatorFailure, string> = {
-  denied: 'Daylit can’t use your location. That’s fine: choose your city instead.',
-  blocked: 'Location is off. Turn it on, or choose your city.',
-  unavailable: 'Your phone couldn’t find you. Try again, or choose your city.',
+  denied: 'Daylit can’t use your location.',
+  blocked: 'Location is turned off.',
+  unavailable: 'Your phone couldn’t find you.',
 };
 
-type LocatorFailureBannerProps = { failure: LocatorFailure | null; onOpenSettings: () => void };
+type LocatorFailureBannerProps = {
+  failure: LocatorFailure | null;
+  canChooseCity: boolean;
+  onOpenSettings: () => void;
+};
 
-export function LocatorFailureBanner({ failure, onOpenSettings }: LocatorFailureBannerProps) {
-  const text = failure && FAILURE_TEXTS[failure];
+export function LocatorFailureBanner({
+  failure,
+  canChooseCity,
+  onOpenSettings,
+}: LocatorFailureBannerProps) {
+  const advice = canChooseCity ? 'You can choose your city instead.' : 'Your city stays as it is.';
+  const text = failure && `${FAILURE_TEXTS[failure]} ${advice}`;
   useAnnouncement(text);
   if (!text) return null;
   return (

@@ -1,4 +1,5 @@
 import type { City } from '@daylit/domain/contract/accounts';
+import { compact, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -25,11 +26,14 @@ export function LocationQuestion({ onDone }: QuestionProps) {
     onDone();
   }
 
-  function chooseCity({ id, name, country }: City) {
+  function chooseCity({ id, name, region, country }: City) {
     setIsSearchOpen(false);
     dismissFailure();
     updateDraft({
-      location: { choice: { source: 'city', cityId: id }, label: `${name}, ${country}` },
+      location: {
+        choice: { source: 'city', cityId: id },
+        label: uniq(compact([name, region, country])).join(', '),
+      },
     });
   }
 
@@ -56,7 +60,7 @@ export function LocationQuestion({ onDone }: QuestionProps) {
         <Button key={action.label} variant={index === 0 ? 'primary' : 'link'} {...action} />
       ))}
     >
-      <LocatorFailureBanner failure={failure} onOpenSettings={openSystemSettings} />
+      <LocatorFailureBanner failure={failure} canChooseCity onOpenSettings={openSystemSettings} />
       {draft.location && (
         <Panel divided>
           <ListRow
