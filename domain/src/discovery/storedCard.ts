@@ -41,6 +41,7 @@ export interface StoredCard extends CardContent {
   pageIds: string[];
   /** Incremented by every synchronization, so that a concurrent one fails its precondition. */
   revision: number;
+  hasEvictedLikes?: boolean;
 }
 
 export interface CardSources {

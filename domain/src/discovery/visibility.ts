@@ -9,14 +9,19 @@ export interface Relationship {
   matchState: Match['state'] | null;
 }
 
+interface Member {
+  status: MemberStatus;
+  candidate: Candidate;
+}
+
+/** Whether anyone who is not a match can see the member. */
+export function isDiscoverable({ status, candidate }: Member, now: number): boolean {
+  return status === 'active' && hasLivePhoto(candidate, now);
+}
+
 /** The one test of whether a viewer may see `target`. */
-export function canSeeMember(
-  target: { status: MemberStatus; candidate: Candidate },
-  relationship: Relationship,
-  now: number,
-): boolean {
+export function canSeeMember(target: Member, relationship: Relationship, now: number): boolean {
   if (target.status !== 'active' || relationship.isBlocked) return false;
   if (relationship.matchState !== null) return relationship.matchState === 'active';
-  if (!hasLivePhoto(target.candidate, now)) return false;
-  return !target.candidate.incognito || relationship.likesViewer;
+  return isDiscoverable(target, now) && (!target.candidate.incognito || relationship.likesViewer);
 }

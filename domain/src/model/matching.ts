@@ -13,6 +13,8 @@ export interface Swipe {
   rewound: boolean;
   /** Set in the batch that creates the match. */
   matched: boolean;
+  /** True while this like is left out of the liker list, because its sender is not discoverable. */
+  evicted?: boolean;
   /** `likesResetAt` of the day that this like was charged to; null when no like was charged. */
   chargedResetAt: number | null;
 }

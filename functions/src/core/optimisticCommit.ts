@@ -44,6 +44,15 @@ export async function commitOptimistically<Result>(
   }
 }
 
+/** For housekeeping that a later request repeats, so a conflict needs no retry. */
+export async function commitUnlessConflict(batch: WriteBatch): Promise<void> {
+  try {
+    await batch.commit();
+  } catch (error) {
+    if (!isWriteConflict(error)) throw error;
+  }
+}
+
 /** Updates an existing document, failing the batch if it changed after `snapshot` was read. */
 export function updateIfUnchanged<Model extends DocumentData>(
   batch: WriteBatch,

@@ -1,19 +1,17 @@
 import { isActiveLike, type Swipe } from '@daylit/domain/model/matching';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { deleteQueryResults, iteratePages } from '../core/documents';
 import { getOperationReceipts } from '../core/idempotency';
 import { commitOptimistically } from '../core/optimisticCommit';
-import { readLikerPages, removeLiker } from './likerLists';
+import { readLikerPages, removeLikers } from './likerLists';
 import { deleteSeenList, getSeenListRef, removeSwipedId } from './seenLists';
 
 const CONCURRENT_SWIPE_COUNT = 25;
 
 /** Deletes every swipe by or on a deleted member, and their id from every list. Resumable. */
 export async function deleteDiscoveryData(context: ServerContext, userId: string): Promise<void> {
-  const { swipes } = context.collections;
-  await deleteSwipes(context, swipes.where('fromId', '==', userId), userId);
-  await deleteSwipes(context, swipes.where('toId', '==', userId), userId);
+  await deleteSentSwipes(context, userId);
+  await deleteReceivedSwipes(context, userId);
   // The receipt of another member's rewind names the member whose card came back.
   await deleteQueryResults(getOperationReceipts(context).where('result.toId', '==', userId));
 
@@ -23,25 +21,30 @@ export async function deleteDiscoveryData(context: ServerContext, userId: string
   await batch.commit();
 }
 
-async function deleteSwipes(context: ServerContext, query: Query<Swipe>, deletedUserId: string) {
-  for await (const snapshots of iteratePages(query, CONCURRENT_SWIPE_COUNT)) {
-    await Promise.all(snapshots.map((snapshot) => deleteSwipe(context, snapshot, deletedUserId)));
+async function deleteSentSwipes(context: ServerContext, userId: string): Promise<void> {
+  for await (const swipes of iteratePages(
+    context.collections.swipes.where('fromId', '==', userId),
+  )) {
+    const likes = swipes.map((swipe) => swipe.data()).filter(isActiveLike);
+    await commitOptimistically(context, async (batch) => {
+      for (const swipe of swipes) batch.delete(swipe.ref);
+      await Promise.all(likes.map((like) => removeLikers(context, batch, like.toId, [userId])));
+    });
   }
 }
 
-function deleteSwipe(
-  context: ServerContext,
-  snapshot: QueryDocumentSnapshot<Swipe>,
-  deletedUserId: string,
-): Promise<void> {
-  const swipe = snapshot.data();
+/** One commit per swipe, because each needs a precondition on the seen list of an active member. */
+async function deleteReceivedSwipes(context: ServerContext, userId: string): Promise<void> {
+  const query = context.collections.swipes.where('toId', '==', userId);
+  for await (const swipes of iteratePages(query, CONCURRENT_SWIPE_COUNT)) {
+    await Promise.all(swipes.map((swipe) => deleteReceivedSwipe(context, swipe.data())));
+  }
+}
+
+function deleteReceivedSwipe(context: ServerContext, swipe: Swipe): Promise<void> {
   return commitOptimistically(context, async (batch) => {
-    batch.delete(snapshot.ref);
-    if (swipe.toId === deletedUserId) {
-      const seenList = await getSeenListRef(context, swipe.fromId).get();
-      if (seenList.exists) await removeSwipedId(context, batch, seenList, deletedUserId);
-    } else if (isActiveLike(swipe)) {
-      await removeLiker(context, batch, swipe);
-    }
+    batch.delete(context.collections.swipes.doc(swipe.id));
+    const seenList = await getSeenListRef(context, swipe.fromId).get();
+    if (seenList.exists) await removeSwipedId(context, batch, seenList, swipe.toId);
   });
 }

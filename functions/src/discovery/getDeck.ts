@@ -5,6 +5,7 @@ import { DISCOVERY_LIMITS } from '@daylit/domain/limits/discovery';
 import { isEqual } from 'es-toolkit';
 import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
+import { readLikerCards } from './likeEviction';
 import { createMemberCard, readStoredCards } from './memberCards';
 import { readNearbyCandidates, type CandidatePage } from './nearbyCandidates';
 import { repairMemberIndex } from './syncMemberIndex';
@@ -100,6 +101,6 @@ async function readDistantSuperLikerCards(
     if (isSuper && !swipedIds.has(likerId) && !blockedIds.has(likerId)) likerIds.add(likerId);
   }
   for (const candidate of indexed) likerIds.delete(candidate.id);
-  const cardsById = await readStoredCards(context, [...likerIds]);
+  const cardsById = await readLikerCards(context, [...likerIds]);
   return [...cardsById.values()];
 }

@@ -5,7 +5,8 @@ import { DISCOVERY_LIMITS } from '@daylit/domain/limits/discovery';
 import { requireSubscription } from '../billing/subscriptionCheck';
 import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
-import { createMemberCard, readStoredCards } from './memberCards';
+import { readLikerCards } from './likeEviction';
+import { createMemberCard } from './memberCards';
 import { readViewer, readViewerHistory } from './viewerState';
 
 /** Bounds the round trips when many likers in a row are hidden. */
@@ -45,23 +46,20 @@ async function readVisibleLikers(
   const { receivedLikes, swipedIds, blockedIds } = await readViewerHistory(context);
   const queue = [...receivedLikes]
     .map(([likerId, like]) => ({ likerId, ...like }))
-    .filter((like) => !swipedIds.has(like.likerId) && (!cursor || compareLikes(cursor, like) < 0))
+    .filter(({ likerId }) => !swipedIds.has(likerId) && !blockedIds.has(likerId))
+    .filter((like) => !cursor || compareLikes(cursor, like) < 0)
     .sort(compareLikes);
 
   const likers: { like: PendingLike; card: StoredCard }[] = [];
   while (likers.length < minCount && queue.length > 0) {
     const likes = queue.splice(0, Math.max(MIN_READ_BATCH_SIZE, minCount - likers.length));
-    const cardsById = await readStoredCards(
+    const cardsById = await readLikerCards(
       context,
       likes.map((like) => like.likerId),
     );
     for (const like of likes) {
       const card = cardsById.get(like.likerId);
-      const relationship = {
-        isBlocked: blockedIds.has(like.likerId),
-        likesViewer: true,
-        matchState: null,
-      };
+      const relationship = { isBlocked: false, likesViewer: true, matchState: null };
       if (card && canSeeMember(card, relationship, context.now)) likers.push({ like, card });
     }
   }

@@ -65,10 +65,18 @@ export async function addLiker(context: ServerContext, batch: WriteBatch, like: 
   }
 }
 
-export async function removeLiker(context: ServerContext, batch: WriteBatch, like: Swipe) {
-  for (const page of await readLikerPages(context, like.toId)) {
-    if (page.data()?.likes?.[like.fromId] === undefined) continue;
-    batch.update(page.ref, { [`likes.${like.fromId}`]: FieldValue.delete() });
+export async function removeLikers(
+  context: ServerContext,
+  batch: WriteBatch,
+  userId: string,
+  likerIds: readonly string[],
+) {
+  for (const page of await readLikerPages(context, userId)) {
+    const likes = page.data()?.likes ?? {};
+    const removals = likerIds
+      .filter((likerId) => likerId in likes)
+      .map((likerId) => [`likes.${likerId}`, FieldValue.delete()] as const);
+    if (removals.length > 0) batch.update(page.ref, Object.fromEntries(removals));
   }
 }
 

@@ -49,10 +49,11 @@ export function rebuildMemberLists(context: ServerContext, userId: string): Prom
     ]);
     replaceSeenList(context, batch, seenList, {
       swipedIds: sortBy(sentSwipes, ['createdAt']).map((swipe) => swipe.toId),
-      blockedIds: sentBlocks.map((block) => block.blockedId),
+      blockedIds: sentBlocks.filter((block) => !block.deleteAt).map((block) => block.blockedId),
       blockedByIds: receivedBlocks.map((block) => block.blockerId),
     });
-    replaceLikerPages(context, batch, userId, likerPages, receivedSwipes.filter(isActiveLike));
+    const likes = receivedSwipes.filter((swipe) => isActiveLike(swipe) && !swipe.evicted);
+    replaceLikerPages(context, batch, userId, likerPages, likes);
   });
 }
 

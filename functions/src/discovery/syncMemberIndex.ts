@@ -5,6 +5,7 @@ import {
   listMemberPartitions,
 } from '@daylit/domain/discovery/indexPage';
 import type { CardContent, StoredCard } from '@daylit/domain/discovery/storedCard';
+import { isDiscoverable } from '@daylit/domain/discovery/visibility';
 import { difference, isEqual, union } from 'es-toolkit';
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
@@ -17,6 +18,7 @@ import {
   removePageEntry,
   writePageEntry,
 } from './indexPages';
+import { restoreEvictedLikes } from './likeEviction';
 import { readCardContents } from './readCardContents';
 
 interface Repair {
@@ -48,20 +50,25 @@ export function repairMemberIndex(
 }
 
 /** Synchronizes from 1 to `MAX_IN_FILTER_VALUES` members in one commit. */
-export function syncMemberIndexes(
+export async function syncMemberIndexes(
   context: ServerContext,
   userIds: readonly string[],
   repair: Repair | null = null,
 ): Promise<void> {
   const cardRefs = userIds.map((userId) => context.collections.cards.doc(userId));
-  return commitOptimistically(context, async (batch) => {
+  const returningCards = await commitOptimistically(context, async (batch) => {
     // Read before the sources, so that a call that saw older sources fails its precondition.
     const snapshots = await readDocuments(context, cardRefs);
     const contents = await readCardContents(context, userIds);
     for (const snapshot of snapshots) {
       await writeCard(context, batch, { snapshot, content: contents.get(snapshot.id), repair });
     }
+    return snapshots.filter((snapshot) => {
+      const content = snapshot.data()?.hasEvictedLikes && contents.get(snapshot.id);
+      return content && isDiscoverable(content, context.ports.clock.getTime());
+    });
   });
+  for (const card of returningCards) await restoreEvictedLikes(context, card.id);
 }
 
 async function writeCard(context: ServerContext, batch: WriteBatch, update: CardUpdate) {

@@ -7,7 +7,7 @@ import { readDocuments, requireData } from '../core/documents';
 import type { ParsedInput } from '../core/handlerTypes';
 import { commitOnce } from '../core/idempotency';
 import { updateIfUnchanged } from '../core/optimisticCommit';
-import { removeLiker } from '../discovery/likerLists';
+import { removeLikers } from '../discovery/likerLists';
 import { createMemberCard } from '../discovery/memberCards';
 import { findVisibleCard, hasSuperLikedViewer, readPairState } from '../discovery/pairState';
 import { getSeenListRef, readLatestSwipedId, removeSwipedId } from '../discovery/seenLists';
@@ -46,7 +46,7 @@ async function writeRewind(context: MemberContext, batch: WriteBatch, expectedTo
 
   updateIfUnchanged(batch, swipeSnapshot, { rewound: true });
   await removeSwipedId(context, batch, seenList, toId);
-  if (swipe.kind === 'like') await removeLiker(context, batch, swipe);
+  if (swipe.kind === 'like') await removeLikers(context, batch, toId, [userId]);
 
   const balance = requireData(balanceSnapshot);
   if (swipe.chargedResetAt === balance.likesResetAt) {

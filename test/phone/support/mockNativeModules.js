@@ -22,7 +22,8 @@ jest.mock('expo-image', () => {
   const resolveTrue = async () => true;
   return {
     Image: Object.assign(Image, {
-      prefetch: resolveTrue,
+      getCachePathAsync: async () => null,
+      loadAsync: async () => ({ release() {} }),
       clearMemoryCache: resolveTrue,
       clearDiskCache: resolveTrue,
     }),

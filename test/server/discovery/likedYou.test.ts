@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createTestServer } from '../../support/createTestServer';
 import { blockMember, createMembers, sendSwipe, updateMember } from './discoveryHelpers';
 
@@ -14,6 +14,27 @@ test('the count covers only visible likers whom the member has not answered', as
   await updateMember(server, incognito, { incognito: true });
 
   expect(await server.call(viewer, 'countLikedYou')).toEqual({ count: 2, hasMore: false });
+});
+
+describe('a liker who was hidden when the list was read', () => {
+  let server, viewer, liker;
+
+  beforeEach(async () => {
+    server = createTestServer();
+    [viewer, liker] = await createMembers(server, 2);
+    await sendSwipe(server, liker, viewer, 'like');
+    await updateMember(server, liker, { status: 'suspended' });
+    await server.call(viewer, 'countLikedYou');
+  });
+
+  test('is evicted from the liker list', async () => {
+    expect((await server.readDocument(`likerLists/${viewer.id}_0`)).likes).toEqual({});
+  });
+
+  test('is counted again on returning', async () => {
+    await updateMember(server, liker, { status: 'active' });
+    expect((await server.call(viewer, 'countLikedYou')).count).toBe(1);
+  });
 });
 
 describe('with 51 likers', () => {
