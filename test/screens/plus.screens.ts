@@ -17,7 +17,7 @@ import {
 } from '../support/browser/purchases';
 
 async function captureState(page, name: string, expectedText: string | RegExp) {
-  await expect(page.getByText(expectedText).last()).toBeVisible();
+  await expect(page.getByText(expectedText).filter({ visible: true }).last()).toBeVisible();
   await captureScreen(page, `plus-${name}`);
 }
 
@@ -100,7 +100,7 @@ test('Liked you', async ({ server, openPhone }) => {
   await page.getByRole('button', { name: 'See who with Daylit Plus' }).click();
   await captureState(page, 'paywall-liked-you', /^Subscribe for/);
   await server.grantPlus(sam);
-  await captureState(page, 'liked-you', /^Super like$/);
+  await captureState(page, 'liked-you', 'Super liked you');
 });
 
 test('Liked you without likes', async ({ server, openPhone }) => {

@@ -93,5 +93,6 @@ export function LikerGrid({ contentStyle }: LikerGridProps) {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
   inertRow: { pointerEvents: 'none' },
-  emptyCell: { flex: 1 },
+  // The padding matches a tile's border, so both cells get the same width.
+  emptyCell: { flex: 1, padding: 2 },
 });

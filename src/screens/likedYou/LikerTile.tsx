@@ -5,6 +5,7 @@ import { formatPhotoAge } from '@daylit/domain/photos/photoText';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FreshnessRing } from '../../components/FreshnessRing';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Photo } from '../../components/Photo';
 import { PhotoPill } from '../../components/PhotoPill';
@@ -41,17 +42,15 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
           )}
         </View>
         <GradientView direction="vertical" colors={gradients.photoScrim} style={styles.caption}>
-          {card.superLikedYou && (
-            <PhotoPill size="small" icon="star" iconTone="superLike" label="Super like" />
-          )}
           <View style={styles.nameRow}>
             <AppText variant="button" numberOfLines={1} style={styles.name}>
               {card.name}
             </AppText>
             <AppText>{card.age}</AppText>
+            {card.superLikedYou && <Icon name="star" size={14} tone="superLike" />}
           </View>
           <AppText variant="caption" numberOfLines={1}>
-            {whereabouts}
+            {card.superLikedYou ? 'Super liked you' : whereabouts}
           </AppText>
         </GradientView>
       </Touchable>
@@ -69,17 +68,19 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
-  superLikeTile: {
-    outlineWidth: 2,
-    outlineOffset: -2,
-    outlineStyle: 'solid',
-    outlineColor: colors.superLike,
+  tile: {
+    flex: 1,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
   },
+  superLikeTile: { borderColor: colors.superLike },
   photo: { aspectRatio: 0.8, justifyContent: 'space-between' },
   photoAge: { padding: spacing.sm },
   caption: { paddingTop: spacing.xxl, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
-  nameRow: { flexDirection: 'row', gap: 6 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
   actions: { flexDirection: 'row', justifyContent: 'space-evenly', paddingVertical: 6 },
 });

@@ -1,6 +1,6 @@
 import { formatDuration } from '@daylit/domain/formatDuration';
 import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../config/theme';
 import { useBoostRemainingMs } from '../../hooks/plus/useBoost';
@@ -11,10 +11,8 @@ import { formatCountdown } from '../boost/formatCountdown';
 import { IncognitoDialog } from './IncognitoDialog';
 import { PERK_COPY } from './perkCopy';
 
-type PerkStatusBarProps = { style?: StyleProp<ViewStyle> };
-
-/** Has its own gutter, and takes no space while no boost, incognito or trip is on. */
-export function PerkStatusBar({ style }: PerkStatusBarProps) {
+/** One row with its own gutter. It takes no space while no boost, incognito or trip is on. */
+export function PerkStatusBar() {
   const { isIncognito, isIncognitoLapsed, travelCityName, returnHome, isPending } =
     usePerkSwitches();
   const boostRemainingMs = useBoostRemainingMs();
@@ -25,7 +23,12 @@ export function PerkStatusBar({ style }: PerkStatusBarProps) {
   return (
     <>
       {(boostRemainingMs > 0 || isIncognito || travelCityName !== null) && (
-        <View style={[styles.bar, style]}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.bar}
+          contentContainerStyle={styles.pills}
+        >
           {boostRemainingMs > 0 && (
             <StatusPill
               icon="bolt"
@@ -54,7 +57,7 @@ export function PerkStatusBar({ style }: PerkStatusBarProps) {
               <StatusPill icon="house" label="Back home" busy={isPending} onPress={returnHome} />
             </>
           )}
-        </View>
+        </ScrollView>
       )}
       <BoostSheet visible={openOverlay === 'boost'} onClose={closeOverlay} />
       <IncognitoDialog visible={openOverlay === 'incognito'} onClose={closeOverlay} />
@@ -63,11 +66,6 @@ export function PerkStatusBar({ style }: PerkStatusBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xs,
-  },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  pills: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
 });

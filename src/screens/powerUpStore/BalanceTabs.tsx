@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
