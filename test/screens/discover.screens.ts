@@ -133,3 +133,23 @@ test('loading and failure', async ({ server, openPhone, allowConsoleErrors }) =>
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen(page, 'discover-offline-empty');
 });
+
+test('unavailable and own profile', async ({ server, openPhone, allowConsoleErrors }) => {
+  allowConsoleErrors(/status of 400/);
+  const sam = await server.createMember(SAM);
+  const [noor] = await createRankedMembers(server, 'Noor');
+  const page = await openPhone(sam);
+  await expectTopCard(page, 'Noor');
+  await server.call(noor, 'blockMember', { userId: sam.id, name: sam.name });
+
+  await openTopProfile(page);
+  await expect(page.getByText('Profile unavailable')).toBeVisible();
+  await captureScreen(page, 'discover-profile-unavailable');
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expectEmptyDeck(page);
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'See my card' }).click();
+  await expect(page.getByText('People see only how far away you are')).toBeVisible();
+  await captureScreen(page, 'discover-profile-own');
+});
