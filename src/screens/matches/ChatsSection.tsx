@@ -7,6 +7,7 @@ import { useConversationList } from '../../hooks/chat/useConversationList';
 import { useBottomInsets } from '../../hooks/useBottomInsets';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
+import { PushPrompt } from '../notifications/PushPrompt';
 import { ChatsPlaceholder } from './ChatsPlaceholder';
 import { ConversationRow } from './ConversationRow';
 import { NewMatchesRow } from './NewMatchesRow';
@@ -31,6 +32,9 @@ export function ChatsSection({ onOpenDiscover }: ChatsSectionProps) {
           text="Some names and photos didn’t load."
           action={{ label: 'Try again', onPress: reloadPeers }}
         />
+      )}
+      {isOnline && newMatches.length + chats.length > 0 && (
+        <PushPrompt text="Want to know when a match writes to you?" />
       )}
       {newMatches.length > 0 && (
         <NewMatchesRow conversations={newMatches} onEndReached={() => loadMore('new')} />
