@@ -1,7 +1,7 @@
 import { writeMemberHistory } from '../../../dev/seed/memberHistory';
 import { buildGuessStory, startGame, storeConversation } from '../../support/chatFixtures';
 import { createModerator } from '../../support/createModerator';
-import { createAuthenticator } from '../accounts/createAuthenticator';
+import { createAuthenticator } from '../../support/createAuthenticator';
 import { createBillingServer, FIVE_BOOSTS_ID } from '../billing/billingFixtures';
 import { createMembers, sendSwipe } from '../discovery/discoveryHelpers';
 import { decideCase, fileReport, WARN } from '../safety/safetyFixtures';
