@@ -16,8 +16,12 @@ import {
   purchasePlus,
 } from '../support/browser/purchases';
 
+const TOAST_PATTERN = /^Welcome to|is yours$|added$|^Your subscription has ended/;
+
 async function captureState(page, name: string, expectedText: string | RegExp) {
   await expect(page.getByText(expectedText).filter({ visible: true }).last()).toBeVisible();
+  // A toast that is fading out fails the contrast check.
+  await expect(page.getByRole('alert').filter({ hasText: TOAST_PATTERN })).toHaveCount(0);
   await captureScreen(page, `plus-${name}`);
 }
 

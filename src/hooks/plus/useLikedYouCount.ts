@@ -9,7 +9,7 @@ import { useRootNavigation } from '../useRootNavigation';
 
 /**
  * Stays current while its screen is focused. `label` is "4" or "50+", and null while loading or
- * when nobody is waiting.
+ * when the count is 0.
  */
 export function useLikedYouCount() {
   const dispatch = useAppDispatch();
