@@ -90,7 +90,7 @@ test('reports a conversation that the other member has ended', async ({ server, 
   const page = await openPhone(maya);
 
   await openMatches(page);
-  await pressButton(page, /ended/i);
+  await pressButton(page, /ended/);
   await pressButton(page, 'Report');
   await pressButton(page, /^Harassment/);
   await pressButton(page, 'Report and block');

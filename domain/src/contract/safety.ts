@@ -32,6 +32,9 @@ const blockedMemberSchema = z.object({
 });
 export type BlockedMember = z.infer<typeof blockedMemberSchema>;
 
+/** Values rather than a document id, so that unblocking a page's last member breaks nothing. */
+const blockCursorSchema = z.object({ blockedAt: z.number(), userId: userIdSchema }).nullable();
+
 // The access level is `member` so that a sanction does not discard what is already in the outbox.
 const memberOperation = { router: 'api', access: 'member', rateLimit: limitPerMinute(60) } as const;
 
@@ -44,8 +47,8 @@ export const safetyOperations = {
   },
   listBlockedMembers: {
     ...memberOperation,
-    input: emptySchema,
-    output: z.object({ members: z.array(blockedMemberSchema) }),
+    input: z.object({ cursor: blockCursorSchema.default(null) }),
+    output: z.object({ members: z.array(blockedMemberSchema), nextCursor: blockCursorSchema }),
   },
   reportMember: {
     ...memberOperation,

@@ -11,5 +11,6 @@ export const SAFETY_LIMITS = {
   suspensionDays: [1, 7, 30],
   deletedSignInRetentionMs: 90 * DAY_MS,
   maxModeratorNoteLength: 1000,
+  blockListPageSize: 50,
   consolePageSize: 25,
 } as const;

@@ -16,12 +16,9 @@ type RemovalInput = ParsedInput<'removeCasePhoto'>;
 export async function removeCasePhoto(context: AccountContext, input: RemovalInput) {
   const { reportId, imageId, note } = input;
   // The removal comes first, so that a case never shows a photo as removed while it is live.
-  const {
-    report: { reportedId },
-    image: { kind, storagePath },
-  } = await requireCaseImage(context, input);
+  const { kind, storagePath } = (await requireCaseImage(context, input)).image;
   if (kind !== 'gamePhoto') await removeImage(context, { kind, id: imageId });
-  await removeFromGames(context, reportedId, storagePath);
+  await removeFromGames(context, storagePath);
 
   return commitOnce(context, async (batch) => {
     const { report, evidenceSnapshot, images, image } = await requireCaseImage(context, input);
@@ -48,12 +45,13 @@ async function requireCaseImage(context: AccountContext, { reportId, imageId }: 
   return { report, evidenceSnapshot, images, image };
 }
 
-async function removeFromGames(context: ServerContext, userId: string, storagePath: string) {
-  const solutions = await getGameSolutions(context).where('userId', '==', userId).get();
+async function removeFromGames(context: ServerContext, storagePath: string) {
+  const solutions = await getGameSolutions(context)
+    .where('photo.storagePath', '==', storagePath)
+    .get();
   for (const solution of solutions.docs) {
     const { photo } = solution.data();
-    if (photo?.storagePath !== storagePath) continue;
-    await releaseGamePhoto(context, photo, solution.id);
+    if (photo) await releaseGamePhoto(context, photo, solution.id);
     await context.firestore
       .batch()
       .update(solution.ref, { photo: null })

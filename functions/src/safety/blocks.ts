@@ -1,8 +1,9 @@
+import type { BlockedMember } from '@daylit/domain/contract/safety';
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
+import { SAFETY_LIMITS } from '@daylit/domain/limits/safety';
 import { getDirectedPairId, getMatchId } from '@daylit/domain/model/matching';
 import type { Block } from '@daylit/domain/model/safety';
 import { Refusal } from '@daylit/domain/refusal';
-import { orderBy } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { AccountContext, ServerContext } from '../core/context';
 import { readQuery } from '../core/documents';
@@ -22,8 +23,8 @@ export async function blockMember(context: AccountContext, input: ParsedInput<'b
   const { userId: blockedId, name: blockedName } = input;
   if (blockedId === blockerId) throw new Refusal('memberUnavailable');
 
+  const blockRef = getBlockRef(context, blockerId, blockedId);
   await commitOnce(context, async (batch) => {
-    const blockRef = getBlockRef(context, blockerId, blockedId);
     if ((await blockRef.get()).exists) return {};
     await assertRequesterExists(context, batch);
     const block: Block = { blockerId, blockedId, blockedName, createdAt: now };
@@ -36,7 +37,9 @@ export async function blockMember(context: AccountContext, input: ParsedInput<'b
     }
     return {};
   });
-  await endMatch(context, getMatchId(blockerId, blockedId), blockerId);
+  // A replay can arrive after an unblock and a new match.
+  const isBlocked = (await blockRef.get()).exists;
+  if (isBlocked) await endMatch(context, getMatchId(blockerId, blockedId), blockerId);
   return {};
 }
 
@@ -54,11 +57,21 @@ export function writeBlockRemoval(context: ServerContext, batch: WriteBatch, blo
 }
 
 /** Newest first. */
-export async function readBlockedMembers(context: ServerContext, blockerId: string) {
-  const blocks = await readQuery(context.collections.blocks.where('blockerId', '==', blockerId));
-  return orderBy(blocks, ['createdAt'], ['desc']).map((block) => ({
-    userId: block.blockedId,
-    name: block.blockedName,
-    blockedAt: block.createdAt,
-  }));
+export async function listBlockedMembers(
+  context: AccountContext,
+  { cursor }: ParsedInput<'listBlockedMembers'>,
+) {
+  const { blockListPageSize } = SAFETY_LIMITS;
+  const ownBlocks = context.collections.blocks
+    .where('blockerId', '==', context.userId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('blockedId')
+    .limit(blockListPageSize);
+  const pageQuery = cursor ? ownBlocks.startAfter(cursor.blockedAt, cursor.userId) : ownBlocks;
+  const members = (await readQuery(pageQuery)).map(toBlockedMember);
+  return { members, nextCursor: members[blockListPageSize - 1] ?? null };
+}
+
+export function toBlockedMember(block: Block): BlockedMember {
+  return { userId: block.blockedId, name: block.blockedName, blockedAt: block.createdAt };
 }

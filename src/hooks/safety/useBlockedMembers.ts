@@ -1,14 +1,16 @@
+import type { RefusalData } from '@daylit/domain/refusal';
 import { useState } from 'react';
 import { applyBlockChanges } from '../../store/applyBlockChanges';
+import { blockListApi } from '../../store/blockListApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { OutboxItem } from '../../store/outbox/outboxItem';
 import { outboxItemDelivered, outboxItemQueued } from '../../store/slices/outboxSlice';
 import { useActionListener } from '../useActionListener';
-import { useOperationQuery } from '../useOperationQuery';
 
 export function useBlockedMembers() {
   const dispatch = useAppDispatch();
-  const { data, ...queryState } = useOperationQuery('listBlockedMembers', {});
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } =
+    blockListApi.useListBlockedMembersInfiniteQuery(undefined);
   const queuedItems = useAppSelector((state) => state.outbox.items);
   // The loaded list can predate these, so they still apply after they have left the outbox.
   const [deliveredItems, setDeliveredItems] = useState<OutboxItem[]>([]);
@@ -18,6 +20,14 @@ export function useBlockedMembers() {
     dispatch(outboxItemQueued({ type: 'unblockMember', input: { userId } }));
   }
 
-  const members = data && applyBlockChanges(data.members, [...deliveredItems, ...queuedItems]);
-  return { members, unblockMember, ...queryState };
+  const loadedMembers = data?.pages.flatMap((page) => page.members);
+  return {
+    members: loadedMembers && applyBlockChanges(loadedMembers, [...deliveredItems, ...queuedItems]),
+    refusal: error as RefusalData | undefined,
+    isFetching,
+    hasNextPage,
+    loadNextPage: () => void fetchNextPage(),
+    reloadPages: () => void refetch(),
+    unblockMember,
+  };
 }

@@ -3,6 +3,7 @@ import type { BlockedMember } from '@daylit/domain/contract/safety';
 import { format } from 'date-fns/format';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -23,7 +24,8 @@ export function BlockedMembersScreen() {
   const confirm = useConfirm();
   const showToast = useToast();
   const { edgeInset } = useBottomInsets();
-  const { members, unblockMember, refusal, isFetching, reload } = useBlockedMembers();
+  const { members, unblockMember, refusal, isFetching, hasNextPage, loadNextPage, reloadPages } =
+    useBlockedMembers();
 
   async function requestUnblock({ userId, name }: BlockedMember) {
     const isConfirmed = await confirm({
@@ -67,7 +69,9 @@ export function BlockedMembersScreen() {
       );
     }
     if (!refusal) return <LoadingState />;
-    return <ErrorState message={describeRefusal(refusal)} onRetry={reload} busy={isFetching} />;
+    return (
+      <ErrorState message={describeRefusal(refusal)} onRetry={reloadPages} busy={isFetching} />
+    );
   }
 
   return (
@@ -88,6 +92,23 @@ export function BlockedMembersScreen() {
           ) : null
         }
         ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={
+          <>
+            {members && refusal && (
+              <Banner icon="circle-exclamation" text={describeRefusal(refusal)} />
+            )}
+            {hasNextPage && (
+              <Button
+                label="Show more"
+                variant="secondary"
+                size="medium"
+                busy={isFetching}
+                onPress={loadNextPage}
+              />
+            )}
+          </>
+        }
+        ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[styles.list, { paddingBottom: edgeInset }]}
       />
     </Screen>
@@ -96,5 +117,6 @@ export function BlockedMembersScreen() {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  footer: { gap: spacing.sm },
   intro: { marginVertical: spacing.sm },
 });

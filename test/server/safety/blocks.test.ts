@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { readDeckIds } from '../discovery/discoveryHelpers';
@@ -52,12 +53,28 @@ it('ends the match, and does not restore it on an unblock', async () => {
   });
 });
 
-it('ignores a block that is replayed after the unblock', async () => {
+it('ignores a block that is replayed after an unblock and a match', async () => {
   const pair = await createPair();
   await blockTarget(pair, { operationId: 'first-block' });
   await unblockTarget(pair);
+  const matchId = await pair.server.createMatch(pair.reporter, pair.target);
   await blockTarget(pair, { operationId: 'first-block' });
   expect(await readBlockList(pair)).toEqual([]);
+  expect(await pair.server.readDocument(`matches/${matchId}`)).toMatchObject({ state: 'active' });
+});
+
+it('pages the block list past a member who has since been unblocked', async () => {
+  const { server, reporter } = await createPair();
+  const targets = range(51).map((index) => ({ id: `unknown-${100 + index}` }));
+  for (const target of targets) await blockTarget({ server, reporter, target });
+
+  const { nextCursor: cursor } = await server.call(reporter, 'listBlockedMembers');
+  await unblockTarget({ server, reporter, target: targets[49] });
+
+  expect(await server.call(reporter, 'listBlockedMembers', { cursor })).toMatchObject({
+    members: [{ userId: targets[50].id }],
+    nextCursor: null,
+  });
 });
 
 it('lists an unknown id exactly as it lists a member', async () => {
