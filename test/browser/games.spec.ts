@@ -36,73 +36,61 @@ test('acceptance 9: Two Truths is answered in the chat, and both see the reveal'
   server,
   openPhone,
 }) => {
-  const { mayaPage, mayaCard, samCard, readGameStates } = await openBothPhones(
-    server,
-    openPhone,
-    'Two Truths',
-  );
-  await fillFields(mayaPage, STATEMENTS);
-  await pressButton(mayaPage, 'Send game');
-  await expect(mayaCard).toContainText('Waiting for Sam');
+  const game = await openBothPhones(server, openPhone, 'Two Truths');
+  await fillFields(game.mayaPage, STATEMENTS);
+  await pressButton(game.mayaPage, 'Send game');
+  await expect(game.mayaCard).toContainText('Waiting for Sam');
 
-  await samCard.getByRole('radio', { name: 'I grew up on a houseboat' }).click();
-  expect(await readGameStates()).toEqual(['open']);
-  await pressButton(samCard, 'Lock in my answer');
+  await game.samCard.getByRole('radio', { name: 'I grew up on a houseboat' }).click();
+  expect(await game.readGameStates()).toEqual(['open']);
+  await pressButton(game.samCard, 'Lock in my answer');
 
-  await expect(samCard).toContainText('You found the lie');
-  await expect(samCard).toContainText('I grew up on a houseboatYour guessLIE');
-  await expect(mayaCard).toContainText('Sam found the lie');
-  await expect(mayaCard).toContainText('I grew up on a houseboatSam’s guessLIE');
-  expect(await readGameStates()).toEqual(['answered']);
+  await expect(game.samCard).toContainText('You found the lie');
+  await expect(game.samCard).toContainText('I grew up on a houseboatYour guessLIE');
+  await expect(game.mayaCard).toContainText('Sam found the lie');
+  await expect(game.mayaCard).toContainText('I grew up on a houseboatSam’s guessLIE');
+  expect(await game.readGameStates()).toEqual(['answered']);
 });
 
 test('This or That is answered in the chat, and both see where they agree', async ({
   server,
   openPhone,
 }) => {
-  const { mayaPage, mayaCard, samCard, readGameStates } = await openBothPhones(
-    server,
-    openPhone,
-    'This or That',
-  );
-  await pickOptions(mayaPage, [0, 0, 1, 1, 0]);
-  await pressButton(mayaPage, 'Send game');
-  await pickOptions(samCard, [0, 1, 1, 0, 0]);
-  await pressButton(samCard, 'Lock in my answer');
+  const game = await openBothPhones(server, openPhone, 'This or That');
+  await pickOptions(game.mayaPage, [0, 0, 1, 1, 0]);
+  await pressButton(game.mayaPage, 'Send game');
+  await pickOptions(game.samCard, [0, 1, 1, 0, 0]);
+  await pressButton(game.samCard, 'Lock in my answer');
 
-  for (const card of [samCard, mayaCard]) {
+  for (const card of [game.samCard, game.mayaCard]) {
     await expect(card).toContainText('You agree on 3 of 5');
     await expect(card.getByText('Both of you')).toHaveCount(3);
   }
-  expect(await readGameStates()).toEqual(['answered']);
+  expect(await game.readGameStates()).toEqual(['answered']);
 });
 
 test('Guess the Story is answered in the chat, and both see the true story', async ({
   server,
   openPhone,
 }) => {
-  const { mayaPage, mayaCard, samCard, readGameStates } = await openBothPhones(
-    server,
-    openPhone,
-    'Guess the Story',
-  );
-  await mayaPage.getByRole('radio', { name: /^Photo 1/ }).click();
-  await fillFields(mayaPage, {
+  const game = await openBothPhones(server, openPhone, 'Guess the Story');
+  await game.mayaPage.getByRole('radio', { name: /^Photo 1/ }).click();
+  await fillFields(game.mayaPage, {
     'The true story': 'I missed the last bus',
     'First made-up story': 'I won a raffle',
     'Second made-up story': 'My aunt lives here',
   });
-  await pressButton(mayaPage, 'Send game');
+  await pressButton(game.mayaPage, 'Send game');
 
-  await expect(samCard.locator('img[src^="http"]')).toHaveJSProperty('complete', true);
-  await samCard.getByRole('radio', { name: 'I won a raffle' }).click();
-  await pressButton(samCard, 'Lock in my answer');
+  await expect(game.samCard.locator('img[src^="http"]')).toHaveJSProperty('complete', true);
+  await game.samCard.getByRole('radio', { name: 'I won a raffle' }).click();
+  await pressButton(game.samCard, 'Lock in my answer');
 
-  for (const card of [samCard, mayaCard]) {
+  for (const card of [game.samCard, game.mayaCard]) {
     await expect(card).toContainText('missed the true story');
     await expect(card).toContainText('I missed the last busTRUE');
   }
-  expect(await readGameStates()).toEqual(['answered']);
+  expect(await game.readGameStates()).toEqual(['answered']);
 });
 
 test('a second round without a credit is sent after a purchase', async ({ server, openPhone }) => {

@@ -1,10 +1,9 @@
 import { getMatchId } from '@daylit/domain/model/matching';
 import { buildMatch } from '@daylit/functions/matches/createMatch';
 import { union } from 'es-toolkit';
-import { setLogLevel } from 'firebase/firestore';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createRulesEnvironment } from '../support/createRulesEnvironment';
 import { listCollectionNames } from '../support/listCollectionNames';
+import { createSeededEnvironment } from './createSeededEnvironment';
 import { isAllowed } from './isAllowed';
 
 const ACTORS = ['signedOut', 'stranger', 'owner', 'match', 'exMatch', 'suspended', 'moderator'];
@@ -98,15 +97,7 @@ function buildDocuments() {
 }
 
 beforeAll(async () => {
-  setLogLevel('silent');
-  environment = await createRulesEnvironment();
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    const batch = firestore.batch();
-    for (const [path, data] of Object.entries(buildDocuments()))
-      batch.set(firestore.doc(path), data);
-    await batch.commit();
-  });
+  environment = await createSeededEnvironment(buildDocuments());
   clients = Object.fromEntries(
     ACTORS.map((actor) => {
       const context =

@@ -2,10 +2,10 @@ import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import { getMatchId } from '@daylit/domain/model/matching';
 import { buildMatch } from '@daylit/functions/matches/createMatch';
 import { memoize } from 'es-toolkit';
-import { increment, serverTimestamp, setLogLevel, Timestamp } from 'firebase/firestore';
+import { increment, serverTimestamp, Timestamp } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createRulesEnvironment } from '../support/createRulesEnvironment';
+import { createSeededEnvironment } from './createSeededEnvironment';
 import { isAllowed } from './isAllowed';
 
 const { maxMessageLength, maxMessagesPerWindow } = CHAT_LIMITS;
@@ -15,25 +15,17 @@ let environment;
 const getClient = memoize((userId: string) => environment.authenticatedContext(userId).firestore());
 
 beforeAll(async () => {
-  setLogLevel('silent');
-  environment = await createRulesEnvironment();
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    const batch = firestore.batch();
-    for (const userId of ['sam', 'stranger', ...PEER_IDS]) {
-      const status = userId === 'suspended' ? 'suspended' : 'active';
-      batch.set(firestore.doc(`users/${userId}`), { status });
-    }
-    for (const peerId of PEER_IDS) {
-      const match = buildMatch('sam', peerId, 0);
-      const state = peerId === 'exMatch' ? 'unmatched' : 'active';
-      batch.set(firestore.doc(`matches/${match.id}`), { ...match, state });
-    }
-    batch.set(firestore.doc('messageCounters/nearLimit'), {
-      messageCount: maxMessagesPerWindow - 1,
-    });
-    batch.set(firestore.doc('messageCounters/atLimit'), { messageCount: maxMessagesPerWindow });
-    await batch.commit();
+  const users = ['sam', 'stranger', ...PEER_IDS].map((id) => [`users/${id}`, { status: 'active' }]);
+  const matches = PEER_IDS.map((id) => [
+    `matches/${getMatchId('sam', id)}`,
+    buildMatch('sam', id, 0),
+  ]);
+  environment = await createSeededEnvironment({
+    ...Object.fromEntries([...users, ...matches]),
+    'users/suspended': { status: 'suspended' },
+    'matches/exMatch_sam': { ...buildMatch('sam', 'exMatch', 0), state: 'unmatched' },
+    'messageCounters/nearLimit': { messageCount: maxMessagesPerWindow - 1 },
+    'messageCounters/atLimit': { messageCount: maxMessagesPerWindow },
   });
 });
 

@@ -40,6 +40,7 @@ test('the Matches list and an ended conversation', async ({ server, openPhone })
   for (const name of ['Inês', 'Sol', 'Guilhermina']) await addMatch(server, sam, { name });
   await expect(getMatchEntry(page, 'Guilhermina')).toBeVisible();
   await captureScreen(page, 'chat-matches-new');
+  await pressButton(page, 'No thanks');
 
   const maya = await addMatch(server, sam, { name: 'Maya' });
   const amara = await addMatch(server, sam, { name: 'Amara' });

@@ -1,6 +1,6 @@
 import type { MatchPeer } from '@daylit/domain/contract/chat';
 import type { Match } from '@daylit/domain/model/matching';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +13,9 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { ChatMenu } from './ChatMenu';
 import { describeMatchDate, UNKNOWN_PEER_NAME } from './chatText';
 
+/** In a narrower window the name needs the space, and the menu still opens the album. */
+const MIN_WIDTH_FOR_ALBUM_BUTTON = 360;
+
 type ChatHeaderProps = {
   match: Match;
   peerId: string;
@@ -24,6 +27,7 @@ export function ChatHeader({ match, peerId, peer, onReport }: ChatHeaderProps) {
   const navigation = useRootNavigation();
   const now = useServerTime();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
   const name = peer?.name ?? UNKNOWN_PEER_NAME;
   const openProfile = () => navigation.navigate('ProfileView', { userId: peerId });
   const openAlbum = () => navigation.navigate('Album', { userId: peerId, name });
@@ -33,7 +37,9 @@ export function ChatHeader({ match, peerId, peer, onReport }: ChatHeaderProps) {
       onBack={() => navigation.goBack()}
       right={
         <>
-          <IconButton icon="images" label={`${name}’s album`} onPress={openAlbum} />
+          {width / fontScale >= MIN_WIDTH_FOR_ALBUM_BUTTON && (
+            <IconButton icon="images" label={`${name}’s album`} onPress={openAlbum} />
+          )}
           <ChatMenu
             peerId={peerId}
             name={name}
