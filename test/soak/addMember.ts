@@ -28,10 +28,13 @@ export function drawProfile({ drawItem }: SeededRandom) {
   };
 }
 
-export async function addMember({ server, members }: Simulation, random: SeededRandom) {
+export async function addMember(
+  { server, members }: Simulation,
+  random: SeededRandom,
+  photoAgesInDays = [random.drawInteger(0, 10), random.drawInteger(30, 89)],
+) {
   const { drawInteger, drawItem } = random;
   const timeZone = drawItem(TIME_ZONES);
-  const photoAgesInDays = [drawInteger(0, 10), drawInteger(30, 89)];
   const { id, photoIds } = await server.createMember({
     ...drawProfile(random),
     id: generateUserId(random),

@@ -4,7 +4,8 @@ import { deliverRequest, sendRequest } from '../sendRequest';
 import type { ActionTable } from '../simulation';
 
 export const accountActions: ActionTable = {
-  createAccount: { weight: 0.7, run: (context) => addMember(context, context.random) },
+  // Without photos: a later `savePhoto` completes the onboarding.
+  createAccount: { weight: 0.7, run: (context) => addMember(context, context.random, []) },
   openApp: {
     weight: 8,
     async run({ server, member }) {
