@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ConfirmContext, type ConfirmOptions } from '../hooks/useConfirm';
 import { AlertDialog } from './AlertDialog';
 
@@ -18,13 +18,18 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
     });
   }, []);
 
-  function settleRequest(isConfirmed: boolean) {
+  const settleRequest = useCallback((isConfirmed: boolean) => {
     setIsVisible(false);
     resolveRef.current?.(isConfirmed);
-  }
+  }, []);
+
+  const controls = useMemo(
+    () => ({ requestConfirmation, cancelConfirmation: () => settleRequest(false) }),
+    [requestConfirmation, settleRequest],
+  );
 
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ConfirmContext value={controls}>
       {children}
       {request && (
         <AlertDialog

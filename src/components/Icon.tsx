@@ -5,7 +5,7 @@ import {
 import { sizes } from '../config/theme';
 import { getToneColor, type Tone } from './AppText';
 
-export type IconName = FontAwesome6SolidIconName | 'apple' | 'google';
+export type IconName = FontAwesome6SolidIconName;
 
 type IconProps = {
   name: IconName;
@@ -15,10 +15,14 @@ type IconProps = {
 
 /** Decorative: the enclosing control or adjacent text carries the accessible name. */
 export function Icon({ name, size = sizes.icon, tone = 'primary' }: IconProps) {
-  const glyphProps = { size, color: getToneColor(tone), accessible: false, 'aria-hidden': true };
-  return name === 'apple' || name === 'google' ? (
-    <FontAwesome6 iconStyle="brand" name={name} {...glyphProps} />
-  ) : (
-    <FontAwesome6 iconStyle="solid" name={name} {...glyphProps} />
+  return (
+    <FontAwesome6
+      iconStyle="solid"
+      name={name}
+      size={size}
+      color={getToneColor(tone)}
+      accessible={false}
+      aria-hidden
+    />
   );
 }

@@ -12,9 +12,7 @@ type RangeSliderProps = {
   value: readonly [number, number];
   min: number;
   max: number;
-  step?: number;
   onChange: (value: [number, number]) => void;
-  formatValue?: (value: number) => string;
 };
 
 export function RangeSlider({
@@ -24,14 +22,13 @@ export function RangeSlider({
   value: [lower, upper],
   min,
   max,
-  step = 1,
+
   onChange,
-  formatValue = String,
 }: RangeSliderProps) {
   const lowerThumb: SliderThumb = {
     label: lowerLabel,
     value: lower,
-    valueText: formatValue(lower),
+    valueText: String(lower),
     min,
     max: upper,
     onChange: (value) => onChange([value, upper]),
@@ -39,7 +36,7 @@ export function RangeSlider({
   const upperThumb: SliderThumb = {
     label: upperLabel,
     value: upper,
-    valueText: formatValue(upper),
+    valueText: String(upper),
     min: lower,
     max,
     onChange: (value) => onChange([lower, value]),
@@ -48,13 +45,13 @@ export function RangeSlider({
     <View>
       <AppText variant="bodyStrong">{label}</AppText>
       <View style={styles.steppers}>
-        <SliderStepper thumb={lowerThumb} step={step} />
+        <SliderStepper thumb={lowerThumb} />
         <AppText variant="small" tone="secondary">
           to
         </AppText>
-        <SliderStepper thumb={upperThumb} step={step} />
+        <SliderStepper thumb={upperThumb} />
       </View>
-      <SliderTrack scale={{ min, max, step }} thumbs={[lowerThumb, upperThumb]} />
+      <SliderTrack scale={{ min, max }} thumbs={[lowerThumb, upperThumb]} />
     </View>
   );
 }

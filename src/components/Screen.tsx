@@ -1,15 +1,9 @@
-import type { ReactNode, Ref } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../config/theme';
 import { useBottomInsets } from '../hooks/useBottomInsets';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 import { Glow } from './Glow';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
@@ -18,7 +12,7 @@ type ScreenProps = {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   scroll?: boolean;
-  scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
+  scrollProps?: FormScrollViewProps;
   /** Applies the horizontal gutter to the content. */
   padded?: boolean;
   clearTabBar?: boolean;
@@ -64,15 +58,13 @@ export function Screen({
       <KeyboardSafeView bottomInset={bottomInset}>
         <View style={{ paddingTop: top }}>{header}</View>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
+          <FormScrollView
             style={styles.fill}
             contentContainerStyle={[styles.scrollContent, contentStyles]}
             {...scrollProps}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyles]}>{children}</View>
         )}

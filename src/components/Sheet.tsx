@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, motion, radii, sizes, spacing } from '../config/theme';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Overlay } from './Overlay';
@@ -92,16 +93,14 @@ function SheetPanel({
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            indicatorStyle="white"
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </View>

@@ -4,10 +4,10 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { moveThumb, type SliderThumb } from './SliderTrack';
 
-type SliderStepperProps = { thumb: SliderThumb; step: number };
+type SliderStepperProps = { thumb: SliderThumb };
 
 /** Shows a thumb's value and adjusts it exactly, without dragging. */
-export function SliderStepper({ thumb, step }: SliderStepperProps) {
+export function SliderStepper({ thumb }: SliderStepperProps) {
   const name = thumb.label.toLowerCase();
   return (
     <View style={styles.stepper}>
@@ -17,7 +17,7 @@ export function SliderStepper({ thumb, step }: SliderStepperProps) {
         size={32}
         label={`Decrease ${name}`}
         disabled={thumb.value <= thumb.min}
-        onPress={() => moveThumb(thumb, thumb.value - step)}
+        onPress={() => moveThumb(thumb, thumb.value - 1)}
       />
       <AppText variant="bodyStrong" align="center" style={styles.value}>
         {thumb.valueText}
@@ -28,7 +28,7 @@ export function SliderStepper({ thumb, step }: SliderStepperProps) {
         size={32}
         label={`Increase ${name}`}
         disabled={thumb.value >= thumb.max}
-        onPress={() => moveThumb(thumb, thumb.value + step)}
+        onPress={() => moveThumb(thumb, thumb.value + 1)}
       />
     </View>
   );

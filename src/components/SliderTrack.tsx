@@ -2,7 +2,6 @@ import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { colors, radii, sizes } from '../config/theme';
 import { AccentFill } from './AccentFill';
 import { findNearestThumbIndex, getValueAtFraction, type SliderScale } from './sliderMath';
@@ -34,24 +33,32 @@ type SliderTrackProps = {
 /** Responds to taps and horizontal drags only, so scrolling across it changes no value. */
 export function SliderTrack({ scale, thumbs }: SliderTrackProps) {
   const [width, setWidth] = useState(0);
-  const draggedIndex = useSharedValue(0);
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const values = thumbs.map((thumb) => thumb.value);
   const getValueAt = (x: number) =>
     getValueAtFraction((x - THUMB_SIZE / 2) / (width - THUMB_SIZE), scale);
   const getPercent = (value: number) => ((value - scale.min) / (scale.max - scale.min)) * 100;
 
+  function moveNearestThumb(x: number): number {
+    const index = findNearestThumbIndex(values, getValueAt(x));
+    moveThumb(thumbs[index], getValueAt(x));
+    return index;
+  }
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-    .onStart(({ x }) => draggedIndex.set(findNearestThumbIndex(values, getValueAt(x))))
-    .onUpdate(({ x }) => moveThumb(thumbs[draggedIndex.get()], getValueAt(x)));
+    .onStart(({ x }) => setDraggedIndex(moveNearestThumb(x)))
+    .onUpdate(({ x }) => {
+      if (draggedIndex === null) moveNearestThumb(x);
+      else moveThumb(thumbs[draggedIndex], getValueAt(x));
+    })
+    .onFinalize(() => setDraggedIndex(null));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ x }) =>
-      moveThumb(thumbs[findNearestThumbIndex(values, getValueAt(x))], getValueAt(x)),
-    );
+    .onStart(({ x }) => moveNearestThumb(x));
 
   const fillStart = thumbs.length === 1 ? 0 : getPercent(thumbs[0].value);
   const fillEnd = getPercent(Math.max(...values));
@@ -80,10 +87,7 @@ export function SliderTrack({ scale, thumbs }: SliderTrackProps) {
               aria-valuetext={thumb.valueText}
               accessibilityActions={ADJUST_ACTIONS}
               onAccessibilityAction={({ nativeEvent }) =>
-                moveThumb(
-                  thumb,
-                  thumb.value + (nativeEvent.actionName === 'increment' ? scale.step : -scale.step),
-                )
+                moveThumb(thumb, thumb.value + (nativeEvent.actionName === 'increment' ? 1 : -1))
               }
               style={[styles.thumb, { left: `${getPercent(thumb.value)}%` }]}
             />

@@ -9,9 +9,8 @@ type ValueSliderProps = {
   value: number;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
-  formatValue?: (value: number) => string;
+  formatValue: (value: number) => string;
 };
 
 export function ValueSlider({
@@ -19,18 +18,18 @@ export function ValueSlider({
   value,
   min,
   max,
-  step = 1,
+
   onChange,
-  formatValue = String,
+  formatValue,
 }: ValueSliderProps) {
   const thumb = { label, value, valueText: formatValue(value), min, max, onChange };
   return (
     <View>
       <View style={styles.header}>
         <AppText variant="bodyStrong">{label}</AppText>
-        <SliderStepper thumb={thumb} step={step} />
+        <SliderStepper thumb={thumb} />
       </View>
-      <SliderTrack scale={{ min, max, step }} thumbs={[thumb]} />
+      <SliderTrack scale={{ min, max }} thumbs={[thumb]} />
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { findNearestThumbIndex, getValueAtFraction } from './sliderMath';
 
 describe('getValueAtFraction', () => {
-  const scale = { min: 3, max: 101, step: 5 };
+  const scale = { min: 3, max: 101 };
 
-  it('rounds to the nearest multiple of the step', () => {
-    expect(getValueAtFraction(0.5, scale)).toBe(50);
+  it('rounds to the nearest integer', () => {
+    expect(getValueAtFraction(0.3, scale)).toBe(32);
   });
 
-  it('reaches bounds that are not multiples of the step', () => {
+  it('reaches both bounds', () => {
     expect([0, 1].map((fraction) => getValueAtFraction(fraction, scale))).toEqual([3, 101]);
   });
 

@@ -10,11 +10,20 @@ export interface ConfirmOptions {
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
-export const ConfirmContext = createContext<Confirm | null>(null);
+interface ConfirmControls {
+  requestConfirmation: Confirm;
+  cancelConfirmation: () => void;
+}
 
-/** The returned function resolves to false when cancelled, dismissed or replaced by a newer call. */
+export const ConfirmContext = createContext<ConfirmControls | null>(null);
+
+export function useConfirmControls(): ConfirmControls {
+  const controls = useContext(ConfirmContext);
+  if (!controls) throw new Error('useConfirmControls was called outside ConfirmProvider');
+  return controls;
+}
+
+/** The returned function resolves to false when cancelled, also by a newer call or by navigation. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm was called outside ConfirmProvider');
-  return confirm;
+  return useConfirmControls().requestConfirmation;
 }

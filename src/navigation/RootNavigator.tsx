@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { colors, motion } from '../config/theme';
 import { usePushTokenRemoval } from '../hooks/notifications/usePushTokenRemoval';
 import { useAppStage, type AppStage } from '../hooks/useAppStage';
+import { useConfirmControls } from '../hooks/useConfirm';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { AccountDeletedScreen } from '../screens/settings/AccountDeletedScreen';
 import { MainTabs } from './MainTabs';
@@ -19,6 +20,13 @@ import { deletionRoutes, documentRoutes, settingsRoutes } from './routes/setting
 const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page },
+};
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animationDuration: motion.screenMs,
+  // From iOS 26 a back swipe starts anywhere by default, which competes with the sliders.
+  fullScreenGestureEnabled: false,
 };
 
 /** The first route of a stage is its start screen. */
@@ -57,12 +65,16 @@ const ROUTES_BY_STAGE: Record<AppStage, ReactNode> = {
 
 export function RootNavigator() {
   const stage = useAppStage();
+  // A push or a sanction can replace the screen that asked for a confirmation.
+  const { cancelConfirmation } = useConfirmControls();
   usePushTokenRemoval();
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <RootStack.Navigator
-        screenOptions={{ headerShown: false, animationDuration: motion.screenMs }}
-      >
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={cancelConfirmation}
+    >
+      <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* The key closes screens that two stages share when the stage changes. */}
         <RootStack.Group navigationKey={stage}>
           {ROUTES_BY_STAGE[stage]}

@@ -1,5 +1,5 @@
-import { EmptyState } from '../components/EmptyState';
 import { LoadingState } from '../components/LoadingState';
+import { OfflineState } from '../components/OfflineState';
 import { Screen } from '../components/Screen';
 import { useIsOnline } from '../hooks/useIsOnline';
 
@@ -10,11 +10,7 @@ export function AccountLoadingScreen() {
       {isOnline ? (
         <LoadingState label="Opening your account" />
       ) : (
-        <EmptyState
-          icon="wifi"
-          title="You’re offline"
-          text="Daylit will open your account as soon as you’re connected."
-        />
+        <OfflineState text="Daylit will open your account as soon as you’re back online." />
       )}
     </Screen>
   );

@@ -1,7 +1,14 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { readLastUserId, writeLastUserId } from '../services/accountStorage';
+import { clearAccountValues, readLastUserId, writeLastUserId } from '../services/accountStorage';
 import type { AppPorts, Unsubscribe } from '../services/ports';
 import { openAccountSession, type AccountSession } from './accountSession';
+
+/** After a deletion on another device, Auth ends the session without a sign-out on this one. */
+async function closeSession(session: AccountSession): Promise<void> {
+  await session.close();
+  const { user } = session.store.getState().account;
+  if (user?.status === 'deleted') await clearAccountValues(user.id);
+}
 
 /** Keeps one open session that follows the signed-in account. */
 export function watchAccountSession(
@@ -19,7 +26,7 @@ export function watchAccountSession(
 
   async function switchAccount(userId: string | null) {
     if (session?.userId === userId) return;
-    await session?.close();
+    if (session) await closeSession(session);
     session = await openAccountSession(ports, userId);
     onChange(session);
     await writeLastUserId(userId);

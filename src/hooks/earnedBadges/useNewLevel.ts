@@ -13,5 +13,5 @@ export function useNewLevel() {
     EARNED_BADGE_TYPES.find((candidate) => levels[candidate] > celebratedLevels[candidate]);
   if (!type) return null;
   const level = levels[type];
-  return { type, level, dismiss: () => dispatch(levelCelebrated({ type, level })) };
+  return { type, level, dismissLevel: () => dispatch(levelCelebrated({ type, level })) };
 }

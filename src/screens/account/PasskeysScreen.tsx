@@ -1,6 +1,5 @@
 import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import type { PasskeySummary } from '@daylit/domain/contract/signIn';
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -16,15 +15,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../config/theme';
 import { usePasskeys } from '../../hooks/account/usePasskeys';
 import type { RootScreenProps } from '../../navigation/routeParams';
+import { formatShortDate } from '../../utils/formatDate';
 
 const EXPLANATION =
   'A passkey signs you in with your face, fingerprint or screen lock. There’s no code to wait for.';
-const DATE_PATTERN = 'd MMM yyyy';
 
 function describeUsage({ createdAt, lastUsedAt }: PasskeySummary): string {
-  const lastUse =
-    lastUsedAt === null ? 'Not used yet' : `Last used ${format(lastUsedAt, DATE_PATTERN)}`;
-  return `Added ${format(createdAt, DATE_PATTERN)}\n${lastUse}`;
+  const lastUse = lastUsedAt === null ? 'Not used yet' : `Last used ${formatShortDate(lastUsedAt)}`;
+  return `Added ${formatShortDate(createdAt)}\n${lastUse}`;
 }
 
 export function PasskeysScreen({ navigation }: RootScreenProps<'Passkeys'>) {
@@ -53,7 +51,7 @@ export function PasskeysScreen({ navigation }: RootScreenProps<'Passkeys'>) {
                 <IconButton
                   icon="trash"
                   tone="danger"
-                  label={`Remove ${passkey.name}, added ${format(passkey.createdAt, DATE_PATTERN)}`}
+                  label={`Remove ${passkey.name}, added ${formatShortDate(passkey.createdAt)}`}
                   disabled={isRemoving}
                   onPress={() => void removePasskey(passkey)}
                 />

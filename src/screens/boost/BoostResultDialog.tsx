@@ -1,6 +1,7 @@
 import { AlertDialog } from '../../components/AlertDialog';
 import { useBoostResult } from '../../hooks/plus/useBoost';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { formatCount } from '../../utils/formatCount';
 
 export function BoostResultDialog() {
   const navigation = useRootNavigation();
@@ -25,7 +26,7 @@ export function BoostResultDialog() {
       title="Your boost has finished"
       message={
         likeCount
-          ? `You got ${likeCount === 1 ? '1 like' : `${likeCount} likes`} while it ran.`
+          ? `You got ${formatCount(likeCount, 'like')} while it ran.`
           : 'No new likes came in while it ran.'
       }
       actions={

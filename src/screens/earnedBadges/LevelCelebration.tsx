@@ -20,12 +20,12 @@ export function LevelCelebration() {
     <AlertDialog
       key={type}
       visible
-      onClose={newLevel.dismiss}
+      onClose={newLevel.dismissLevel}
       icon={icon}
       tone="gold"
       title={`You earned ${label}, level ${newLevel.level}`}
       message="It now shines on your card, and brings you:"
-      actions={[{ label: 'Lovely', variant: 'gold', onPress: newLevel.dismiss }]}
+      actions={[{ label: 'Lovely', variant: 'gold', onPress: newLevel.dismissLevel }]}
     >
       <LevelBenefits level={newLevel.level} />
     </AlertDialog>

@@ -1,6 +1,6 @@
 import { NOTIFICATION_KINDS, type NotificationKind } from '@daylit/domain/push';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Panel } from '../../components/Panel';
 import type { RowContentProps } from '../../components/RowContent';
@@ -50,7 +50,7 @@ export function NotificationSettingsScreen({
           }
           action={
             isBlocked
-              ? undefined
+              ? { label: 'Open settings', onPress: () => void Linking.openSettings() }
               : { label: 'Allow notifications', onPress: () => void allowNotifications() }
           }
         />

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
@@ -9,15 +9,14 @@ import { usePushPermission } from '../../hooks/notifications/usePushPermission';
 type PushPromptProps = {
   /** What notifications would bring on the screen that shows the prompt. */
   text: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Precedes the system's dialog, which iOS shows only once. Hidden once it has been answered. */
-export function PushPrompt({ text, style }: PushPromptProps) {
+export function PushPrompt({ text }: PushPromptProps) {
   const { shouldPrompt, requestPermission, dismissPrompt } = usePushPermission();
   if (!shouldPrompt) return null;
   return (
-    <Panel style={[styles.panel, style]}>
+    <Panel style={styles.panel}>
       <View style={styles.message}>
         <IconDisc icon="bell" size={36} tone="accent" />
         <AppText variant="small" style={styles.text}>

@@ -5,10 +5,9 @@ import {
   type BirthDateFields,
 } from '@daylit/domain/profile/birthDateFields';
 import { useIsFocused } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useRef } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { TextField } from '../../components/TextField';
@@ -16,6 +15,7 @@ import { spacing } from '../../config/theme';
 import { useAnswerValidation } from '../../hooks/onboarding/useAnswerValidation';
 import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
 import { useConfirm } from '../../hooks/useConfirm';
+import { formatLongDate } from '../../utils/formatDate';
 import { OnboardingPage } from './OnboardingPage';
 import type { QuestionProps } from './onboardingSteps';
 
@@ -28,10 +28,9 @@ export function BirthDateQuestion({ onDone }: QuestionProps) {
   const yearRef = useRef<TextInput>(null);
 
   async function confirmAge(birthDate: string) {
-    Keyboard.dismiss();
     const isConfirmed = await confirm({
       title: `You’re ${calculateAge(birthDate, currentDate)}?`,
-      message: `Born on ${format(parseISO(birthDate), 'd MMMM yyyy')}. You can’t change this later.`,
+      message: `Born on ${formatLongDate(parseISO(birthDate))}. You can’t change this later.`,
       confirmLabel: 'Yes, that’s right',
       cancelLabel: 'Change it',
     });

@@ -17,10 +17,10 @@ export function OnboardingMenu() {
         title="Your account"
         subtitle="Nobody can see you until you finish. You can close Daylit and carry on later."
         actions={[
-          { label: 'Sign out', icon: 'right-from-bracket', onPress: () => void signOut() },
+          { label: 'Sign out', icon: 'arrow-right-from-bracket', onPress: () => void signOut() },
           {
             label: 'Delete account',
-            icon: 'trash',
+            icon: 'trash-can',
             danger: true,
             onPress: () => navigation.navigate('DeleteAccount'),
           },

@@ -1,15 +1,17 @@
 import { PLANS } from '@daylit/domain/billing/products';
 import { PERKS, type Entitlement, type Perk } from '@daylit/domain/model/billing';
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import type { Checkout } from '../../hooks/plus/useCheckout';
-import { usePorts } from '../../hooks/usePorts';
+import {
+  MANAGEMENT_HINT,
+  useSubscriptionManagement,
+} from '../../hooks/plus/useSubscriptionManagement';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useToast } from '../../hooks/useToast';
+import { formatLongDate } from '../../utils/formatDate';
 import { BoostSheet } from '../boost/BoostSheet';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallLayout } from './PaywallLayout';
@@ -17,17 +19,14 @@ import { PaywallLinks } from './PaywallLinks';
 import { PERK_COPY } from './perkCopy';
 import { formatPlanLength } from './planCopy';
 
-const MANAGEMENT_HINT = 'Manage your subscription in the App Store or Google Play.';
-
 type PlusMembershipProps = { entitlement: Entitlement; checkout: Checkout };
 
 export function PlusMembership({ entitlement, checkout }: PlusMembershipProps) {
   const navigation = useRootNavigation();
-  const { billing } = usePorts();
-  const showToast = useToast();
+  const managementAction = useSubscriptionManagement();
   const [isBoostSheetOpen, setIsBoostSheetOpen] = useState(false);
   const plan = PLANS.find(({ id }) => id === entitlement.productId);
-  const endDate = format(entitlement.expiresAt, 'd MMMM yyyy');
+  const endDate = formatLongDate(entitlement.expiresAt);
 
   const openersByPerk: Partial<Record<Perk, () => void>> = {
     likedYou: () =>
@@ -37,10 +36,6 @@ export function PlusMembership({ entitlement, checkout }: PlusMembershipProps) {
     incognito: () => navigation.navigate('Settings', undefined, { pop: true }),
     travel: () => navigation.navigate('Travel'),
   };
-
-  function openManagement() {
-    billing?.openSubscriptionManagement().catch(() => showToast(MANAGEMENT_HINT));
-  }
 
   return (
     <PaywallLayout headline="You have Daylit Plus">
@@ -53,13 +48,8 @@ export function PlusMembership({ entitlement, checkout }: PlusMembershipProps) {
             : `Ends on ${endDate}. You keep every perk until then.`
         }
       />
-      {billing ? (
-        <Button
-          variant="secondary"
-          size="medium"
-          label="Manage subscription"
-          onPress={openManagement}
-        />
+      {managementAction ? (
+        <Button variant="secondary" size="medium" {...managementAction} />
       ) : (
         <Banner text={MANAGEMENT_HINT} />
       )}

@@ -1,10 +1,11 @@
 import type { Offer } from '@daylit/domain/billing/offers';
 import type { Plan } from '@daylit/domain/billing/products';
+import { formatCount } from '../../utils/formatCount';
 
 const MONTHS_PER_YEAR = 12;
 
 export function formatPlanLength({ monthCount }: Plan): string {
-  return monthCount === 1 ? '1 month' : `${monthCount} months`;
+  return formatCount(monthCount, 'month');
 }
 
 export function formatPlanPeriod(plan: Plan): string {

@@ -5,13 +5,14 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../config/theme';
+import { inflectNoun } from '../../utils/formatCount';
 import { SavingTag } from '../paywall/SavingTag';
-import { formatCreditUnit, POWER_UP_COPY } from './powerUpCopy';
+import { POWER_UP_COPY } from './powerUpCopy';
 
 type PackCardProps = { offer: Offer<Pack>; selected: boolean; onPress: () => void };
 
 export function PackCard({ offer, selected, onPress }: PackCardProps) {
-  const { icon, tone } = POWER_UP_COPY[offer.benefit];
+  const { icon, tone, unit } = POWER_UP_COPY[offer.benefit];
   const textTone = selected ? 'onLight' : 'primary';
   return (
     <Touchable
@@ -26,7 +27,7 @@ export function PackCard({ offer, selected, onPress }: PackCardProps) {
           {offer.quantity}
         </AppText>
         <AppText variant="small" tone={selected ? 'onLight' : 'secondary'}>
-          {formatCreditUnit(offer.benefit, offer.quantity)}
+          {inflectNoun(offer.quantity, unit)}
         </AppText>
       </View>
       <AppText variant="button" tone={textTone}>

@@ -6,6 +6,7 @@ import type { PowerUp } from '@daylit/domain/model/billing';
 import type { Tone } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { formatDays } from '../../config/documents/documentContent';
+import { formatCount } from '../../utils/formatCount';
 
 interface PowerUpCopy {
   icon: IconName;
@@ -55,10 +56,6 @@ export const POWER_UP_COPY: Record<PowerUp, PowerUpCopy> = {
   },
 };
 
-export function formatCreditUnit(powerUp: PowerUp, count: number): string {
-  return `${POWER_UP_COPY[powerUp].unit}${count === 1 ? '' : 's'}`;
-}
-
 export function formatCredits(powerUp: PowerUp, count: number): string {
-  return `${count} ${formatCreditUnit(powerUp, count)}`;
+  return formatCount(count, POWER_UP_COPY[powerUp].unit);
 }

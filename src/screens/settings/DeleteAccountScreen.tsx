@@ -9,16 +9,16 @@ import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../config/theme';
+import { useSubscriptionManagement } from '../../hooks/plus/useSubscriptionManagement';
 import { useDeleteAccount } from '../../hooks/settings/useDeleteAccount';
 import { useAccountDocument } from '../../hooks/useAccount';
 import { useConfirm } from '../../hooks/useConfirm';
-import { usePorts } from '../../hooks/usePorts';
 import type { RootScreenProps } from '../../navigation/routeParams';
 import { DocumentRow } from './DocumentRow';
 import { ExportDataRow } from './ExportDataRow';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
-  const { billing } = usePorts();
+  const managementAction = useSubscriptionManagement();
   const hasProfile = Boolean(useAccountDocument('user'));
   const entitlement = useAccountDocument('entitlement');
   const confirm = useConfirm();
@@ -57,14 +57,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
           tone="gold"
           title="Your store will keep billing you"
           text="Deleting your account doesn’t cancel Daylit Plus. Cancel it in your app store first."
-          action={
-            billing
-              ? {
-                  label: 'Manage subscription',
-                  onPress: () => void billing.openSubscriptionManagement(),
-                }
-              : undefined
-          }
+          action={managementAction}
         />
       )}
       <Panel divided>

@@ -1,12 +1,11 @@
 import { isTransientRefusal, toRefusalData } from '@daylit/domain/contract/callableErrors';
 import type { RefusalData } from '@daylit/domain/refusal';
 import type { Unsubscribe } from '../../services/ports';
+import { getBackoffMs } from '../../utils/getBackoffMs';
 import { outboxItemDelivered, outboxItemRefused } from '../slices/outboxSlice';
 import type { AppStore } from '../storeTypes';
 import type { DeliveredOutboxItem, OutboxItem } from './outboxItem';
 
-const BASE_BACKOFF_MS = 500;
-const MAX_BACKOFF_MS = 30_000;
 /** An item on which the server keeps failing must not block the queue forever. */
 const MAX_SERVER_ERRORS = 10;
 
@@ -49,14 +48,11 @@ export function startOutbox(
       store.dispatch(outboxItemRefused({ ...item, refusal }));
       return;
     }
-    const backoffMs = refusal.retryAfterMs ?? BASE_BACKOFF_MS * 2 ** (failures.length - 1);
-    retryTimer = setTimeout(
-      () => {
-        cancelRetry();
-        sendNextItem();
-      },
-      Math.min(backoffMs, MAX_BACKOFF_MS),
-    );
+    const backoffMs = getBackoffMs(failures.length, refusal.retryAfterMs);
+    retryTimer = setTimeout(() => {
+      cancelRetry();
+      sendNextItem();
+    }, backoffMs);
   }
 
   function cancelRetry() {

@@ -20,8 +20,12 @@ export const accountSlice = createSlice({
   reducers: {
     accountDocumentsChanged(draft, action: PayloadAction<Partial<AccountDocuments>>) {
       const state = current(draft);
+      const nextState = { ...state, ...action.payload };
+      // Only a deletion removes the user document, so its absence must not start onboarding again.
+      if (state.user && nextState.user === null)
+        nextState.user = { ...state.user, status: 'deleted' };
       // Unchanged documents keep their identity, so a repeated snapshot renders nothing.
-      return copyWithStructuralSharing(state, { ...state, ...action.payload });
+      return copyWithStructuralSharing(state, nextState);
     },
   },
   extraReducers(builder) {
