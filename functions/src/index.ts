@@ -9,6 +9,8 @@ import { createServer } from './server';
 
 setGlobalOptions({
   region: defineString('REGION'),
+  // Every function loads the whole bundle, which leaves little of the default 256 MiB.
+  memory: '512MiB',
   secrets: [defineSecret('HASH_KEY'), defineSecret('SMTP_URL'), ...DEPLOYMENT_SECRETS],
 });
 

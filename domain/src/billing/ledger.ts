@@ -33,6 +33,11 @@ export function isRefunded(events: readonly LedgerEvent[]): boolean {
   return events.some((event) => event.type === 'refund');
 }
 
+/** A store also sends a signed cancellation for a pending payment that was never completed. */
+export function isPackPaid(events: readonly LedgerEvent[]): boolean {
+  return events.some((event) => event.type === 'purchase') && !isRefunded(events);
+}
+
 /** Only the payment for the latest period counts, so an event about an older one undoes nothing. */
 function deriveEntryState({ events }: LedgerEntry): SubscriptionState | undefined {
   const latestPaymentId = sortBy(events, ['expiresAt']).at(-1)?.transactionId;

@@ -89,6 +89,7 @@ export const accountRefusals = {
   underage: `You must be ${PROFILE_LIMITS.minAge} or older to use Daylit.`,
   birthDateInFuture: 'That date is in the future. Check the year.',
   birthDateTooEarly: 'That is too long ago. Check the year.',
+  deletionPending: 'We’re still deleting your old account. Sign in again a little later.',
   cityNotFound: 'We can’t find that city. Search for it again.',
   cityChangeTooSoon: ({ retryAfterMs = 0 }) =>
     `You can change your city again in ${formatDuration(retryAfterMs)}.`,

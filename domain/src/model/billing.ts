@@ -59,4 +59,6 @@ export interface LedgerEntry {
   events: LedgerEvent[];
   /** When a pack's credits were added to a balance; null before that, and for a subscription. */
   creditedAt: number | null;
+  /** A copy of the entitlement's field, which follows a subscription to a restoring account. */
+  lastWeeklyBoostAt?: number;
 }

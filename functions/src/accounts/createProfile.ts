@@ -4,9 +4,11 @@ import { findBirthDateRefusal } from '@daylit/domain/profile/age';
 import { Refusal } from '@daylit/domain/refusal';
 import { pick } from 'es-toolkit';
 import type { AccountContext } from '../core/context';
+import { readDocuments } from '../core/documents';
 import type { ParsedInput } from '../core/handlerTypes';
 import { commitOptimistically } from '../core/optimisticCommit';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
+import { getPendingDeletions } from '../privacy/pendingDeletions';
 import { applyRetainedSanctions } from '../safety/deletedMembers';
 import { requireVerifiedAccount } from '../signIn/authAccounts';
 import { resolveLocation } from './location';
@@ -22,7 +24,12 @@ export async function createProfile(context: AccountContext, input: ParsedInput<
 
   await commitOptimistically(context, async (batch) => {
     const userRef = collections.users.doc(userId);
-    if ((await userRef.get()).exists) return;
+    const [user, deletion] = await readDocuments(context, [
+      userRef,
+      getPendingDeletions(context).doc(userId),
+    ]);
+    if (deletion.exists) throw new Refusal('deletionPending');
+    if (user.exists) return;
     await requireVerifiedAccount(context, userId);
     batch.create(userRef, {
       id: userId,

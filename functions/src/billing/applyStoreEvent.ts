@@ -1,4 +1,4 @@
-import { addLedgerEvent, isRefunded } from '@daylit/domain/billing/ledger';
+import { addLedgerEvent, isPackPaid } from '@daylit/domain/billing/ledger';
 import { findProduct } from '@daylit/domain/billing/products';
 import type { LedgerEntry } from '@daylit/domain/model/billing';
 import { Refusal } from '@daylit/domain/refusal';
@@ -6,10 +6,11 @@ import type { VerifiedStoreEvent } from '@daylit/domain/storeEvents';
 import { pick } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { createHash } from 'node:crypto';
 import type { ServerContext } from '../core/context';
+import { findUser } from '../core/findUser';
 import { commitOptimistically, writeIfUnchanged } from '../core/optimisticCommit';
 import { requirePort } from '../core/requirePort';
+import { createUnkeyedHash } from '../core/unkeyedHash';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
 import { writeEntitlement, writePackCredits } from './grants';
 import { getPurchaseLedger } from './purchaseLedger';
@@ -43,7 +44,8 @@ async function writeEvent(
 ): Promise<LedgerEntry> {
   const now = context.ports.clock.getTime();
   // The App Store reuses `originalTransactionId` when another Daylit account resubscribes.
-  const entryId = hashTransactionId(`${event.originalTransactionId}:${event.userId}`);
+  // Not keyed, because rotating a key would let every earlier transaction be redeemed again.
+  const entryId = createUnkeyedHash(`${event.originalTransactionId}:${event.userId}`);
   const snapshot = await getPurchaseLedger(context).doc(entryId).get();
   const previous = snapshot.data() ?? createEntry(event);
   const owner = await resolveOwner(context, previous, claimantId);
@@ -51,11 +53,11 @@ async function writeEvent(
   const { benefit } = previous;
   const events = addLedgerEvent(previous.events, {
     ...pick(event, ['type', 'productId', 'occurredAt', 'expiresAt']),
-    transactionId: hashTransactionId(event.transactionId),
+    transactionId: createUnkeyedHash(event.transactionId),
   });
-  const isCreditable = owner !== null && benefit !== 'plus' && !isRefunded(events);
+  const isCreditable = owner !== undefined && benefit !== 'plus' && isPackPaid(events);
   const creditedAt = previous.creditedAt ?? (isCreditable ? now : null);
-  const next = { userId: owner?.id ?? null, benefit, events, creditedAt };
+  const next = { ...previous, userId: owner?.id ?? null, events, creditedAt };
   writeIfUnchanged(batch, snapshot, next);
 
   if (owner) {
@@ -80,18 +82,7 @@ function createEntry({ productId, userId }: VerifiedStoreEvent): LedgerEntry {
 /** An entry moves to the claimant only when its owner is deleted and it has value left to grant. */
 async function resolveOwner(context: ServerContext, entry: LedgerEntry, claimantId: string | null) {
   const owner = await findUser(context, entry.userId);
-  if (!owner) return entry.creditedAt === null ? findUser(context, claimantId) : null;
+  if (!owner) return entry.creditedAt === null ? findUser(context, claimantId) : undefined;
   if (claimantId !== null && claimantId !== owner.id) throw new Refusal('purchaseOfOtherAccount');
   return owner;
-}
-
-async function findUser(context: ServerContext, userId: string | null) {
-  if (userId === null) return null;
-  const user = await context.collections.users.doc(userId).get();
-  return user.exists && user.data()?.status !== 'deleted' ? user : null;
-}
-
-/** Not keyed, because rotating a key would let every earlier transaction be redeemed again. */
-function hashTransactionId(transactionId: string): string {
-  return createHash('sha256').update(transactionId).digest('hex');
 }

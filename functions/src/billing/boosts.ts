@@ -1,15 +1,18 @@
 import { hasWeeklyBoost } from '@daylit/domain/billing/weeklyBoost';
 import { BOOST_LIMITS } from '@daylit/domain/limits/billing';
+import type { Entitlement } from '@daylit/domain/model/billing';
 import { Refusal } from '@daylit/domain/refusal';
-import type { WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { MemberContext } from '../core/context';
-import { readDocuments, readQuery, requireData } from '../core/documents';
+import { readDocuments, requireData } from '../core/documents';
 import type { ParsedInput } from '../core/handlerTypes';
 import { commitOnce } from '../core/idempotency';
 import { updateIfUnchanged } from '../core/optimisticCommit';
 import { parseReceivedLikes, readLikerPages } from '../discovery/likerLists';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
 import { assertLivePhoto } from '../discovery/viewerState';
+import { queryLedgerEntries } from './purchaseLedger';
+import { readLatestBoost } from './readLatestBoost';
 import { spendCredit } from './spendCredit';
 
 export async function startBoost(context: MemberContext) {
@@ -26,18 +29,14 @@ async function writeBoost(context: MemberContext, batch: WriteBatch) {
     collections.cards.doc(userId),
   ]);
   // Read after the balance, so that the loser of a race is refused as `boostRunning`.
-  const [latestBoost] = await readQuery(
-    collections.boosts.where('userId', '==', userId).orderBy('endsAt', 'desc').limit(1),
-  );
+  const latestBoost = await readLatestBoost(context, userId);
   const previousEnd = latestBoost?.endsAt ?? 0;
   if (now < previousEnd) throw new Refusal('boostRunning', { retryAfterMs: previousEnd - now });
   if (context.user.incognito) throw new Refusal('boostWhileIncognito');
   assertLivePhoto(card.data(), now);
 
   if (hasWeeklyBoost(entitlement.data(), now)) {
-    // The store's clock sets `startedAt`, and it may run ahead of the server's.
-    const lastWeeklyBoostAt = Math.max(now, requireData(entitlement).startedAt);
-    updateIfUnchanged(batch, entitlement, { lastWeeklyBoostAt });
+    await spendWeeklyBoost(context, batch, entitlement);
   } else {
     spendCredit(batch, balance, 'boosts');
   }
@@ -47,6 +46,19 @@ async function writeBoost(context: MemberContext, batch: WriteBatch) {
   const endsAt = now + BOOST_LIMITS.durationMs;
   batch.create(collections.boosts.doc(boostId), { id: boostId, userId, startsAt: now, endsAt });
   return { boostId, endsAt };
+}
+
+async function spendWeeklyBoost(
+  context: MemberContext,
+  batch: WriteBatch,
+  entitlement: DocumentSnapshot<Entitlement>,
+): Promise<void> {
+  const { userId, now } = context;
+  // The store's clock sets `startedAt`, and it may run ahead of the server's.
+  const lastWeeklyBoostAt = Math.max(now, requireData(entitlement).startedAt);
+  const subscriptions = await queryLedgerEntries(context, { userId, benefit: 'plus' }).get();
+  updateIfUnchanged(batch, entitlement, { lastWeeklyBoostAt });
+  for (const entry of subscriptions.docs) updateIfUnchanged(batch, entry, { lastWeeklyBoostAt });
 }
 
 export async function countBoostLikes(

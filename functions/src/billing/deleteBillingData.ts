@@ -1,5 +1,6 @@
 import type { ServerContext } from '../core/context';
-import { deleteQueryResults, iteratePages } from '../core/documents';
+import { deleteQueryResults } from '../core/documents';
+import { commitOptimistically, updateIfUnchanged } from '../core/optimisticCommit';
 import { getPurchaseLedger } from './purchaseLedger';
 
 /**
@@ -8,13 +9,11 @@ import { getPurchaseLedger } from './purchaseLedger';
  */
 export async function deleteBillingData(context: ServerContext, userId: string): Promise<void> {
   const { balances, boosts, entitlements } = context.collections;
-  for await (const entries of iteratePages(
-    getPurchaseLedger(context).where('userId', '==', userId),
-  )) {
-    const batch = context.firestore.batch();
-    for (const entry of entries) batch.update(entry.ref, { userId: null });
-    await batch.commit();
-  }
+  // The precondition protects an entry that a new account has just restored.
+  await commitOptimistically(context, async (batch) => {
+    const entries = await getPurchaseLedger(context).where('userId', '==', userId).get();
+    for (const entry of entries.docs) updateIfUnchanged(batch, entry, { userId: null });
+  });
   await Promise.all([
     deleteQueryResults(boosts.where('userId', '==', userId)),
     entitlements.doc(userId).delete(),

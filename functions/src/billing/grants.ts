@@ -8,6 +8,7 @@ import {
 import type { Entitlement, LedgerEntry, PowerUp } from '@daylit/domain/model/billing';
 import type { User } from '@daylit/domain/model/user';
 import type { StoreEventType } from '@daylit/domain/storeEvents';
+import { compact } from 'es-toolkit';
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { requireData } from '../core/documents';
@@ -33,10 +34,11 @@ export async function writeEntitlement(
   const snapshot = await context.collections.entitlements.doc(owner.id).get();
   const siblings = await readSiblingEntries(context, entryId, next);
   const stored = snapshot.data();
+  const weeklyBoostTimes = compact([stored?.lastWeeklyBoostAt, next.lastWeeklyBoostAt]);
   const entitlement: Entitlement = {
     ...deriveSubscriptionState([next, ...siblings]),
     userId: owner.id,
-    lastWeeklyBoostAt: stored?.lastWeeklyBoostAt ?? null,
+    lastWeeklyBoostAt: weeklyBoostTimes.length > 0 ? Math.max(...weeklyBoostTimes) : null,
     revision: (stored?.revision ?? 0) + 1,
   };
   writeIfUnchanged(batch, snapshot, entitlement);

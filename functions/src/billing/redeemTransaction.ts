@@ -1,4 +1,4 @@
-import { isRefunded } from '@daylit/domain/billing/ledger';
+import { isPackPaid } from '@daylit/domain/billing/ledger';
 import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { applyStoreEvent } from './applyStoreEvent';
@@ -10,5 +10,5 @@ export async function redeemTransaction(
 ) {
   const { userId, benefit, events } = await applyStoreEvent(context, signedPayload, context.userId);
   if (benefit === 'plus') return { isGranted: await hasSubscription(context) };
-  return { isGranted: userId === context.userId && !isRefunded(events) };
+  return { isGranted: userId === context.userId && isPackPaid(events) };
 }

@@ -2,6 +2,7 @@ import { requestSchema, type OperationResponse } from '@daylit/domain/contract/c
 import type { OperationDefinition, RouterName } from '@daylit/domain/contract/operation';
 import { isOperationName, OPERATIONS } from '@daylit/domain/contract/operations';
 import { Refusal } from '@daylit/domain/refusal';
+import { cloneDeepWith } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 import { HANDLERS } from '../handlers';
@@ -41,7 +42,10 @@ export async function executeOperation(
   try {
     // HandlerTable ties each handler to its definition; TypeScript cannot follow that for a union.
     const handler = HANDLERS[operation] as UntypedHandler;
-    const result = await handler(context, parseInput(definition.input, input));
+    const result = await handler(
+      context,
+      parseInput(definition.input, removeLoneSurrogates(input)),
+    );
     return { result: definition.output.parse(result), serverTime: server.ports.clock.getTime() };
   } finally {
     await counting;
@@ -68,6 +72,13 @@ async function admitRequest(
   const context = await authorizeAccount({ ...request, userId }, access, user.data());
   assertBelowRateLimit(rateWindow, counter.data(), request.now);
   return { context, rateWindow };
+}
+
+/** A text field's length limit can split an emoji, and Firestore rejects the resulting string. */
+function removeLoneSurrogates(input: unknown): unknown {
+  return cloneDeepWith(input, (value) =>
+    typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '') : undefined,
+  );
 }
 
 function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {

@@ -17,8 +17,8 @@ import { sendPush } from '../notifications/sendPush';
 interface MatchOutcome {
   /** The pair's active match, whether this call created it or not. */
   matchId: string | null;
-  /** The requester's stored swipe, while the pair can still match. */
-  ownSwipe?: Swipe;
+  /** The requester's stored swipe, while the pair can match and the peer has not swiped. */
+  unansweredSwipe?: Swipe;
 }
 
 export async function createMatchIfMutual(
@@ -30,7 +30,9 @@ export async function createMatchIfMutual(
     if (pair.matchState === 'active') return { outcome: { matchId: pair.match.id } };
     if (pair.matchState === 'unmatched' || !canMatch(pair)) return { outcome: { matchId: null } };
     if (!isActiveLike(pair.ownSwipe.data()) || !isActiveLike(pair.reverseSwipe.data())) {
-      return { outcome: { matchId: null, ownSwipe: pair.ownSwipe.data() } };
+      const isAnswered = pair.reverseSwipe.data()?.rewound === false;
+      const unansweredSwipe = isAnswered ? undefined : pair.ownSwipe.data();
+      return { outcome: { matchId: null, unansweredSwipe } };
     }
 
     batch.create(pair.match.ref, buildMatch(context.userId, peerId, context.now));

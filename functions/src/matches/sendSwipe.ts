@@ -27,8 +27,8 @@ export async function sendSwipe(context: MemberContext, input: SwipeInput) {
   await commitOnce(context, (batch) => writeSwipe(context, batch, input));
   if (input.kind === 'pass') return { matchId: null };
 
-  const { matchId, ownSwipe } = await createMatchIfMutual(context, input.toId);
-  if (matchId === null && ownSwipe?.kind === 'super') await sendSuperLikePush(context, ownSwipe);
+  const { matchId, unansweredSwipe } = await createMatchIfMutual(context, input.toId);
+  if (unansweredSwipe?.kind === 'super') await sendSuperLikePush(context, unansweredSwipe);
   return { matchId };
 }
 

@@ -1,8 +1,8 @@
 import * as logger from 'firebase-functions/logger';
+import { once } from 'node:events';
 import { listEarnedBadgeRefs } from '../badges/readEarnedBadges';
 import { deleteBillingData } from '../billing/deleteBillingData';
 import { deleteChatData } from '../chat/deleteChatData';
-import { getCollection } from '../core/collections';
 import type { AccountContext, ServerContext } from '../core/context';
 import { deleteQueryResults } from '../core/documents';
 import { getOperationReceipts } from '../core/idempotency';
@@ -16,12 +16,12 @@ import { anonymizeSafetyRecords } from '../safety/anonymizeSafetyRecords';
 import { retainSanctions } from '../safety/deletedMembers';
 import { findAuthAccount } from '../signIn/authAccounts';
 import { deleteSignInData } from '../signIn/deleteSignInData';
+import { getPendingDeletions } from './pendingDeletions';
 
-/** By user id: deletions that have been accepted and are not yet complete. */
-export function getPendingDeletions(context: ServerContext) {
-  return getCollection<{ requestedAt: number }>(context.firestore, 'pendingDeletions');
-}
+/** Below the callable's timeout, which deleting a long history can exceed. */
+const REPLY_TIMEOUT_MS = 20_000;
 
+/** Succeeds once the deletion is accepted. `resumeDeletions` completes a failed or slow one. */
 export async function deleteAccount(context: AccountContext) {
   const { userId, now } = context;
   await commitOptimistically(context, async (batch) => {
@@ -29,21 +29,15 @@ export async function deleteAccount(context: AccountContext) {
     if (user.exists) updateIfUnchanged(batch, user, { status: 'deleted' });
     batch.set(getPendingDeletions(context).doc(userId), { requestedAt: now });
   });
-  await attemptDeletion(context, userId);
+  const completion = completeDeletion(context, userId).catch((error: unknown) => {
+    logger.error('An account deletion failed and stays pending', error);
+  });
+  await Promise.race([completion, once(AbortSignal.timeout(REPLY_TIMEOUT_MS), 'abort')]);
   return {};
 }
 
-/** A failure leaves the deletion pending, for the `resumeDeletions` job. */
-export async function attemptDeletion(context: ServerContext, userId: string): Promise<void> {
-  try {
-    await runDeletionSteps(context, userId);
-  } catch (error) {
-    logger.error('An account deletion failed and stays pending', error);
-  }
-}
-
 /** Every step is safe to repeat, so a resumed deletion starts from the first. */
-async function runDeletionSteps(context: ServerContext, userId: string): Promise<void> {
+export async function completeDeletion(context: ServerContext, userId: string): Promise<void> {
   await syncMemberIndex(context, userId);
   await endAllMatches(context, userId);
   await retainSanctions(context, userId);

@@ -1,14 +1,17 @@
-import { iteratePages } from '../core/documents';
-import type { JobContext, JobTable } from '../core/job';
-import { attemptDeletion, getPendingDeletions } from './deleteAccount';
+import { processDueDocuments, type JobContext, type JobTable } from '../core/job';
+import { completeDeletion } from './deleteAccount';
+import { getPendingDeletions } from './pendingDeletions';
 
-async function resumeDeletions(context: JobContext): Promise<void> {
-  for await (const deletions of iteratePages(getPendingDeletions(context))) {
-    for (const deletion of deletions) {
-      await attemptDeletion(context, deletion.id);
-      if (!context.hasTimeLeft()) return;
-    }
-  }
+/** Each deletion already runs many commits concurrently. */
+const DELETION_CONCURRENCY = 1;
+
+function resumeDeletions(context: JobContext): Promise<void> {
+  return processDueDocuments(
+    context,
+    [getPendingDeletions(context)],
+    (deletion) => completeDeletion(context, deletion.id),
+    DELETION_CONCURRENCY,
+  );
 }
 
 export const privacyJobs = {

@@ -3,10 +3,10 @@ import { SIGN_IN_LIMITS } from '@daylit/domain/limits/signIn';
 import { Refusal } from '@daylit/domain/refusal';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { createHash } from 'node:crypto';
 import { getCollection } from '../core/collections';
 import type { RequestContext, ServerContext } from '../core/context';
 import { readQuery } from '../core/documents';
+import { createUnkeyedHash } from '../core/unkeyedHash';
 
 interface Passkey extends PasskeySummary {
   userId: string;
@@ -33,13 +33,9 @@ export function getPasskeyChallenges(context: ServerContext) {
   return getCollection<PasskeyChallenge>(context.firestore, 'passkeyChallenges');
 }
 
-/** A client-supplied value can be too long for a document id, or match a reserved one. */
-function toDocumentId(value: string): string {
-  return createHash('sha256').update(value).digest('hex');
-}
-
+/** Hashed, because a client-supplied value can be too long for a document id, or be reserved. */
 export function getPasskeyRef(context: ServerContext, credentialId: string) {
-  return getPasskeys(context).doc(toDocumentId(credentialId));
+  return getPasskeys(context).doc(createUnkeyedHash(credentialId));
 }
 
 export function readPasskeys(context: ServerContext, userId: string) {
@@ -53,7 +49,7 @@ export async function storeChallenge(
 ): Promise<void> {
   const expiresAt = context.now + SIGN_IN_LIMITS.passkeyChallengeLifetimeMs;
   await getPasskeyChallenges(context)
-    .doc(toDocumentId(challenge))
+    .doc(createUnkeyedHash(challenge))
     .create({ userId, expiresAt, deleteAt: new Date(expiresAt) });
 }
 
@@ -64,7 +60,7 @@ export async function consumeChallenge(
   challenge: string,
   userId: string | null,
 ): Promise<void> {
-  const snapshot = await getPasskeyChallenges(context).doc(toDocumentId(challenge)).get();
+  const snapshot = await getPasskeyChallenges(context).doc(createUnkeyedHash(challenge)).get();
   const stored = snapshot.data();
   if (stored?.userId !== userId || context.now >= stored.expiresAt) {
     throw new Refusal('passkeyRejected');

@@ -59,9 +59,10 @@ function appendSend(log: SendLog | undefined, limits: readonly RateLimit[], now:
   return { sentTimes: [...recentTimes, now], deleteAt: new Date(now + retentionMs) };
 }
 
-function findCodeRefusal(issuedCode: IssuedCode, now: number) {
+function findCodeRefusal(issuedCode: IssuedCode, isCorrect: boolean, now: number) {
   if (now >= issuedCode.expiresAt) return 'codeExpired';
-  if (issuedCode.redeemOperationId !== null) return 'codeUsed';
+  // `codeUsed` reveals that the destination has an account, so it needs the correct code.
+  if (issuedCode.redeemOperationId !== null) return isCorrect ? 'codeUsed' : 'codeExpired';
   return issuedCode.remainingAttempts === 0 ? 'codeLocked' : null;
 }
 
@@ -168,7 +169,7 @@ export async function redeemCode(
 
     const isCorrect = issuedCode.codeHash === hashCode(context, destination, code);
     const isReplay = isCorrect && issuedCode.redeemOperationId === context.operationId;
-    const refusalCode = findCodeRefusal(issuedCode, context.now);
+    const refusalCode = findCodeRefusal(issuedCode, isCorrect, context.now);
     if (refusalCode === 'codeUsed' && isReplay) return null;
     if (refusalCode) return new Refusal(refusalCode);
 

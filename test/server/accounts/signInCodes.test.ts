@@ -60,6 +60,12 @@ describe('verifying a code', () => {
     await expectRefusal(verifyCode(code), 'codeUsed');
   });
 
+  it('does not reveal a completed sign-in to a caller without the code', async () => {
+    const code = await requestCode();
+    await verifyCode(code);
+    await expectRefusal(verifyCode(createWrongCode(code)), 'codeExpired');
+  });
+
   it('answers simultaneous replays with one account', async () => {
     const code = await requestCode();
     const replies = await Promise.all(

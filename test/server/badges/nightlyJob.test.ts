@@ -35,7 +35,7 @@ async function createAnsweredConversation() {
 test('100 active nights reach level 3', async () => {
   const member = await server.createMember();
   for (let night = 0; night < 100; night++) {
-    await server.call(member, 'openSession', { timeZone: 'Europe/Lisbon', position: null });
+    await server.call(member, 'openSession', { timeZone: 'Europe/Lisbon' });
     await runNight();
     server.clock.advanceTime(DAY_MS);
   }

@@ -1,4 +1,3 @@
-import { deleteBillingData } from '@daylit/functions/billing/deleteBillingData';
 import { expect, it } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createBillingServer, FIVE_BOOSTS_ID, type BillingServer } from './billingFixtures';
@@ -11,8 +10,7 @@ async function createDeletedBuyer() {
   const subscription = await server.purchaseProduct(buyer);
   const pack = await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
   await server.call(buyer, 'startBoost');
-  await server.collections.users.doc(buyer.id).update({ status: 'deleted' });
-  await deleteBillingData(server.context, buyer.id);
+  await server.call(buyer, 'deleteAccount');
   return { server, buyer, successor, subscription, pack };
 }
 
@@ -53,6 +51,12 @@ it('applies later store events to the account that restored it', async () => {
   await server.redeemEvent(successor, subscription);
   await server.sendFollowUp(subscription, 'refund');
   expect(await server.readEntitlement(successor)).toMatchObject({ subscribed: false });
+});
+
+it('does not give the spent weekly boost again to the account that restored it', async () => {
+  const { server, successor, subscription } = await createDeletedBuyer();
+  await server.redeemEvent(successor, subscription);
+  await expectRefusal(server.call(successor, 'startBoost'), 'noCredit');
 });
 
 it('restores a subscription to one account only', async () => {

@@ -41,6 +41,13 @@ describe('packs', () => {
     expect(await server.readBoostCredits(buyer)).toBe(30);
   });
 
+  it.each(['cancellation', 'expiry'])('credits nothing for the %s of a payment', async (type) => {
+    const buyer = await createBuyer();
+    const event = server.createFollowUp(server.createPayment(buyer, FIVE_BOOSTS_ID), type);
+    expect(await server.redeemEvent(buyer, event)).toEqual({ isGranted: false });
+    expect(await server.readBoostCredits(buyer)).toBe(0);
+  });
+
   it('delivers to a suspended member', async () => {
     const buyer = await createBuyer();
     await server.collections.users.doc(buyer.id).update({ status: 'suspended' });

@@ -1,4 +1,6 @@
 import { OPERATIONS } from '@daylit/domain/contract/operations';
+import { MAX_REQUEST_BYTES } from '@daylit/domain/limits/requests';
+import { createRouterCallable } from '@daylit/functions/core/callable';
 import { assertFormatVersion } from '@daylit/functions/core/formatVersion';
 import { executeOperation } from '@daylit/functions/core/router';
 import { beforeAll, expect, test } from 'vitest';
@@ -69,6 +71,25 @@ test('an id that contains a path is refused', async () => {
   const member = await server.createMember();
   await expectRefusal(server.call(member, 'getProfile', { userId: 'a/b/c' }), 'invalidInput');
 });
+
+test('text that ends in half of an emoji is stored without it', async () => {
+  const member = await server.createMember();
+  await server.call(member, 'blockMember', { userId: 'other', name: 'Bo 🐝\ud83d' });
+
+  expect((await server.call(member, 'listBlockedMembers')).members).toMatchObject([
+    { name: 'Bo 🐝' },
+  ]);
+});
+
+test.each(Object.entries(MAX_REQUEST_BYTES))(
+  'the %s callable refuses a body over %i bytes',
+  async (router, maxBytes) => {
+    const callable = createRouterCallable(router, {}, async () => server.context);
+    const reply = callable.run({ rawRequest: { rawBody: Buffer.alloc(maxBytes + 1) } });
+
+    await expect(reply).rejects.toMatchObject({ details: { code: 'requestTooLarge' } });
+  },
+);
 
 test('a call over the rate limit is refused until the stated time has passed', async () => {
   const member = await server.createMember();

@@ -100,6 +100,8 @@ test.each([
 });
 
 test('an ordinary like changes nothing that a free member can read about the liker', async () => {
+  // Ranked first only by id, so any advantage for the liker would change the order.
+  await server.createMember({ id: '0', photoAgesInDays: [89] });
   const readReplies = () =>
     Promise.all([
       server.call(viewer, 'getDeck'),

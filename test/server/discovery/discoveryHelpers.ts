@@ -1,7 +1,4 @@
-import { getDirectedPairId, getMatchId } from '@daylit/domain/model/matching';
-import { writeBlockExclusion } from '@daylit/functions/discovery/seenLists';
 import { syncMemberIndex } from '@daylit/functions/discovery/syncMemberIndex';
-import { endMatch } from '@daylit/functions/matches/endMatch';
 import { range } from 'es-toolkit';
 
 export function createMembers(server, count, options = {}) {
@@ -22,11 +19,6 @@ export async function updateMember(server, member, changes) {
   await syncMemberIndex(server.context, member.id);
 }
 
-export async function blockMember(server, blocker, blocked) {
-  const block = { blockerId: blocker.id, blockedId: blocked.id, createdAt: server.clock.getTime() };
-  const batch = server.firestore.batch();
-  batch.set(server.collections.blocks.doc(getDirectedPairId(blocker.id, blocked.id)), block);
-  writeBlockExclusion(server.context, batch, block, 'add');
-  await batch.commit();
-  await endMatch(server.context, getMatchId(blocker.id, blocked.id), blocker.id);
+export function blockMember(server, blocker, blocked, options = {}) {
+  return server.call(blocker, 'blockMember', { userId: blocked.id, name: 'Robin' }, options);
 }

@@ -1,5 +1,4 @@
 import { DAY_MS } from '@daylit/domain/time';
-import { getPushTokens } from '@daylit/functions/notifications/pushTokens';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
@@ -70,10 +69,18 @@ test('acknowledging a match leaves it unseen for the other member', async () => 
 });
 
 test('a replayed super like sends one push', async () => {
-  await getPushTokens(server.context).add({ userId: member.id, token: 'device' });
+  await server.call(member, 'registerPushToken', { token: 'device' });
   await sendSwipe(server, viewer, member, 'super', FIRST_GESTURE);
   await sendSwipe(server, viewer, member, 'super', FIRST_GESTURE);
   expect(server.pushSender.sent.map(({ message }) => message.kind)).toEqual(['superLike']);
+});
+
+test('a super like sends no push to a member who has already passed on its sender', async () => {
+  await server.call(member, 'registerPushToken', { token: 'device' });
+  await sendSwipe(server, member, viewer, 'pass');
+  await sendSwipe(server, viewer, member, 'super');
+
+  expect(server.pushSender.sent).toEqual([]);
 });
 
 describe('a rewind', () => {

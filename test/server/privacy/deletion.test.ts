@@ -1,6 +1,6 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import { DAY_MS } from '@daylit/domain/time';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { createTestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createMemberWithHistory } from './memberWithHistory';
@@ -104,4 +104,25 @@ test('an account without a profile can be deleted', async () => {
   const account = await server.createAccount();
   await server.call(account, 'deleteAccount');
   expect(await hasAuthAccount(server, account.id)).toBe(false);
+});
+
+test('a deletion that outlasts the reply timeout is accepted and stays pending', async () => {
+  const server = createTestServer();
+  const member = await server.createMember();
+  const replyTimeout = new AbortController();
+  vi.spyOn(AbortSignal, 'timeout').mockReturnValue(replyTimeout.signal);
+  vi.spyOn(server.mediaStore, 'remove').mockImplementation(
+    () => new Promise(() => replyTimeout.abort()),
+  );
+
+  await server.call(member, 'deleteAccount');
+
+  expect(await server.readDocument(`pendingDeletions/${member.id}`)).toBeDefined();
+});
+
+test('a profile cannot be created while a deletion of its account is pending', async () => {
+  const server = createTestServer();
+  await server.firestore.doc('pendingDeletions/maya').set({ requestedAt: 0 });
+
+  await expectRefusal(server.createMember({ id: 'maya' }), 'deletionPending');
 });

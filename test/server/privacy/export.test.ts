@@ -55,3 +55,11 @@ test('a long history is exported in pages', async () => {
   expect(firstPage.records).toHaveLength(EXPORT_PAGE_SIZE);
   expect(secondPage).toMatchObject({ records: [{}, {}], nextCursor: null });
 });
+
+test.each(['suspended', 'banned'])('a %s member can export their data', async (status) => {
+  const { id } = await server.createMember();
+  await server.collections.users.doc(id).update({ status });
+
+  expect((await server.call(id, 'exportAccount')).images).toHaveLength(1);
+  expect((await server.call(id, 'exportHistory', { section: 'swipes' })).records).toEqual([]);
+});

@@ -3,6 +3,7 @@ import { buildGuessStory, startGame, storeConversation } from '../../support/cha
 import { createModerator } from '../../support/createModerator';
 import { createAuthenticator } from '../../support/createAuthenticator';
 import { createBillingServer, FIVE_BOOSTS_ID } from '../billing/billingFixtures';
+import { storeReadMarkers } from '../chat/storeReadMarkers';
 import { createMembers, sendSwipe } from '../discovery/discoveryHelpers';
 import { decideCase, fileReport, WARN } from '../safety/safetyFixtures';
 
@@ -35,6 +36,9 @@ export async function createMemberWithHistory() {
     [member, 'Own message'],
     [peer, 'Peer message'],
   ]);
+  await server.firestore.doc(`messageCounters/${member.id}`).set({ messageCount: 1 });
+  await storeReadMarkers(server, member, peer);
+  await server.call(member, 'issueCaptureTicket');
   await startGame(server, member, matchId, buildGuessStory(member.uploadIds[0]));
   await sendSwipe(server, member, liked, 'super');
   await server.grantPlus(passer);
