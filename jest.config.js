@@ -1,5 +1,17 @@
-const ESM_PACKAGES = '@?firebase|@reduxjs|@sentry|immer|react-error-boundary|react-redux';
-const BABEL_PACKAGES = '@?react-native[^/]*|@react-navigation|@?expo[^/]*|@invertase|@notifee';
+/** Published as standard JavaScript, but with ES modules or JSX. */
+const ESM_PACKAGES = [
+  '@?firebase',
+  '@react-navigation',
+  '@reduxjs',
+  '@sentry',
+  'immer',
+  'react-error-boundary',
+  'react-native-(reanimated|worklets)/lib',
+  'react-redux',
+].join('|');
+/** Published with Flow, TypeScript or worklets that need the Babel plugin. */
+const BABEL_PACKAGES =
+  '@?react-native(?!-(screens|svg)/lib|-gesture-handler/lib)[^/]*|@?expo[^/]*|@invertase|@notifee';
 
 function createProject(platform) {
   return {

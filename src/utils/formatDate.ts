@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** "8 January 2027" */
 export function formatLongDate(time: number | Date): string {

@@ -39,6 +39,17 @@ export function createMemberDocuments(userChanges: Partial<User> = {}) {
       createdAt: now,
       ...userChanges,
     },
+    [`balances/${USER_ID}`]: {
+      userId: USER_ID,
+      superLikes: 0,
+      boosts: 2,
+      extensions: 0,
+      recovers: 0,
+      games: 0,
+      likesToday: 0,
+      superLikesToday: 0,
+      likesResetAt: now,
+    },
     'freshPhotos/photo': {
       id: 'photo',
       userId: USER_ID,

@@ -7,19 +7,20 @@ import { httpsCallable } from 'firebase/functions';
 import { App } from '../../../App';
 import type { RootRouteParams } from '../../../src/navigation/routeParams';
 import type { AppPorts } from '../../../src/services/ports';
-import * as persistence from '../../../src/store/persistence';
 import type { RootState } from '../../../src/store/storeTypes';
 import { createFakePorts } from './createFakePorts';
-import { documentsByPath } from './fakeFirestore';
+import { setFakeDocuments } from './fakeFirestore';
 import { createMemberDocuments, USER_ID } from './memberDocuments';
+
+import * as persistence from '../../../src/store/persistence';
 
 const SETTLE_TIME_MS = 500;
 
 interface AppOptions {
   /** Null is signed out. */
   userId?: string | null;
-  /** Firestore documents by path. The user document decides which routes exist. */
-  documents?: Record<string, object>;
+  /** Firestore documents by path. Null leaves every listener unanswered. */
+  documents?: Record<string, object> | null;
   /** Results by operation name. Any other operation stays pending. */
   results?: Partial<Record<OperationName, unknown>>;
   preloadedState?: Partial<RootState>;
@@ -45,8 +46,7 @@ export async function renderApp({
   ports: portOverrides,
 }: AppOptions = {}) {
   await AsyncStorage.clear();
-  documentsByPath.clear();
-  Object.entries(documents).forEach(([path, data]) => documentsByPath.set(path, data));
+  setFakeDocuments(documents);
   jest.spyOn(persistence, 'loadPersistedState').mockResolvedValue(preloadedState);
   httpsCallable.mockReturnValue(async ({ operation }) =>
     operation in results
@@ -59,7 +59,7 @@ export async function renderApp({
   await waitUntilSettled(ports);
   const [rootNavigator] = screen.UNSAFE_root.findAll((node) => node.props.navigation);
   const { navigation } = rootNavigator.props;
-  return { ports, navigation, getRouteName: () => navigation.getState().routes.at(-1).name };
+  return { ports, navigation };
 }
 
 /** Renders the app and navigates to a route. A tab is `('Tabs', { screen: 'Matches' })`. */
