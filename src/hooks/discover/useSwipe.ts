@@ -4,6 +4,7 @@ import type { SwipeKind } from '@daylit/domain/model/matching';
 import { useCallback } from 'react';
 import { queueSwipe } from '../../store/deck/swipeThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { useOpenIncognitoDialog } from '../plus/useIncognitoDialog';
 import { useOpenStore } from '../plus/useOpenStore';
 import { usePlusGate } from '../plus/usePlusGate';
 import { usePorts } from '../usePorts';
@@ -19,6 +20,7 @@ export function useSwipe(): (card: MemberCard, kind: SwipeKind) => boolean {
   const showToast = useToast();
   const requirePlus = usePlusGate();
   const openStore = useOpenStore();
+  const openIncognitoDialog = useOpenIncognitoDialog();
 
   return useCallback(
     (card, kind) => {
@@ -32,9 +34,10 @@ export function useSwipe(): (card: MemberCard, kind: SwipeKind) => boolean {
       if (!refusal) return true;
       if (refusal.code === 'noLikesLeft') requirePlus('unlimitedLikes', submitSwipe);
       else if (refusal.code === 'noCredit') openStore('superLikes', submitSwipe);
+      else if (refusal.code === 'incognitoLapsed') openIncognitoDialog();
       else showToast(describeRefusal(refusal), 'error');
       return false;
     },
-    [dispatch, haptics, openStore, requirePlus, showToast],
+    [dispatch, haptics, openIncognitoDialog, openStore, requirePlus, showToast],
   );
 }

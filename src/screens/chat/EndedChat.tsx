@@ -1,6 +1,6 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import type { Match } from '@daylit/domain/model/matching';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { ButtonProps } from '../../components/Button';

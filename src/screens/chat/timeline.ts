@@ -1,7 +1,7 @@
 import { getGameQuestions } from '@daylit/domain/chat/games';
 import type { Message } from '@daylit/domain/model/messages';
 import { HOUR_MS, MINUTE_MS } from '@daylit/domain/time';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { OutgoingItem } from '../../store/conversations/outgoingItems';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;

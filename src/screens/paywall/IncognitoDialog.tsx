@@ -1,27 +1,27 @@
 import { AlertDialog } from '../../components/AlertDialog';
+import { useIncognitoDialog } from '../../hooks/plus/useIncognitoDialog';
 import { usePerkSwitches } from '../../hooks/plus/usePerkSwitches';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PERK_COPY } from './perkCopy';
 
-type IncognitoDialogProps = { visible: boolean; onClose: () => void };
-
 /** Explains incognito and offers the ways out of it, before and after a lapse. */
-export function IncognitoDialog({ visible, onClose }: IncognitoDialogProps) {
+export function IncognitoDialog() {
+  const { isVisible, closeDialog } = useIncognitoDialog();
   const navigation = useRootNavigation();
   const { isIncognitoLapsed, setIncognito } = usePerkSwitches();
 
   function openPaywall() {
-    onClose();
+    closeDialog();
     navigation.navigate('Paywall', { perk: 'incognito' });
   }
 
   function disableIncognito() {
-    onClose();
+    closeDialog();
     setIncognito(false);
   }
 
   const actions = [
-    { label: 'Stay hidden', onPress: onClose },
+    { label: 'Stay hidden', onPress: closeDialog },
     { label: 'Turn incognito off', onPress: disableIncognito },
   ];
   const content = isIncognitoLapsed
@@ -35,8 +35,8 @@ export function IncognitoDialog({ visible, onClose }: IncognitoDialogProps) {
 
   return (
     <AlertDialog
-      visible={visible}
-      onClose={onClose}
+      visible={isVisible}
+      onClose={closeDialog}
       icon={PERK_COPY.incognito.icon}
       tone="gold"
       {...content}

@@ -1,49 +1,49 @@
 import { formatDuration } from '@daylit/domain/formatDuration';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../config/theme';
 import { useBoostRemainingMs } from '../../hooks/plus/useBoost';
+import { useOpenIncognitoDialog } from '../../hooks/plus/useIncognitoDialog';
 import { useOpenTravel } from '../../hooks/plus/useOpenTravel';
 import { usePerkSwitches } from '../../hooks/plus/usePerkSwitches';
 import { BoostSheet } from '../boost/BoostSheet';
 import { formatCountdown } from '../boost/formatCountdown';
-import { IncognitoDialog } from './IncognitoDialog';
 import { PERK_COPY } from './perkCopy';
 
-/** One row with its own gutter. It takes no space while no boost, incognito or trip is on. */
+/** Has its own gutter, and takes no space while no boost, incognito or trip is on. */
 export function PerkStatusBar() {
   const { isIncognito, isIncognitoLapsed, travelCityName, returnHome, isPending } =
     usePerkSwitches();
   const boostRemainingMs = useBoostRemainingMs();
   const openTravel = useOpenTravel();
-  const [openOverlay, setOpenOverlay] = useState<'boost' | 'incognito' | null>(null);
-  const closeOverlay = () => setOpenOverlay(null);
+  const openIncognitoDialog = useOpenIncognitoDialog();
+  const [isBoostSheetOpen, setIsBoostSheetOpen] = useState(false);
+  const perkCount = compact([boostRemainingMs > 0, isIncognito, travelCityName !== null]).length;
+  const isCompact = perkCount > 1;
+  const incognitoLabel = isCompact ? 'Incognito' : 'Incognito is on';
 
   return (
     <>
-      {(boostRemainingMs > 0 || isIncognito || travelCityName !== null) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.bar}
-          contentContainerStyle={styles.pills}
-        >
+      {perkCount > 0 && (
+        <View style={styles.pills}>
           {boostRemainingMs > 0 && (
             <StatusPill
               icon="bolt"
               tone="boost"
               label={`Boost ${formatCountdown(boostRemainingMs)}`}
               accessibilityLabel={`Boost running, ${formatDuration(boostRemainingMs)} left`}
-              onPress={() => setOpenOverlay('boost')}
+              onPress={() => setIsBoostSheetOpen(true)}
             />
           )}
           {isIncognito && (
             <StatusPill
               icon={PERK_COPY.incognito.icon}
               tone="gold"
-              label={isIncognitoLapsed ? 'Still hidden · Swiping is paused' : 'Incognito is on'}
-              onPress={() => setOpenOverlay('incognito')}
+              label={isIncognitoLapsed ? 'Still hidden · Swiping is paused' : incognitoLabel}
+              onPress={openIncognitoDialog}
             />
           )}
           {travelCityName !== null && (
@@ -54,18 +54,31 @@ export function PerkStatusBar() {
                 label={`Visiting ${travelCityName}`}
                 onPress={openTravel}
               />
-              <StatusPill icon="house" label="Back home" busy={isPending} onPress={returnHome} />
+              {isCompact ? (
+                <IconButton
+                  icon="house"
+                  label="Back home"
+                  disabled={isPending}
+                  onPress={returnHome}
+                />
+              ) : (
+                <StatusPill icon="house" label="Back home" busy={isPending} onPress={returnHome} />
+              )}
             </>
           )}
-        </ScrollView>
+        </View>
       )}
-      <BoostSheet visible={openOverlay === 'boost'} onClose={closeOverlay} />
-      <IncognitoDialog visible={openOverlay === 'incognito'} onClose={closeOverlay} />
+      <BoostSheet visible={isBoostSheetOpen} onClose={() => setIsBoostSheetOpen(false)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  pills: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -5,6 +5,7 @@ import { usePorts } from '../../hooks/usePorts';
 import { useToast } from '../../hooks/useToast';
 import { BoostResultDialog } from '../boost/BoostResultDialog';
 import { formatCredits } from '../powerUpStore/powerUpCopy';
+import { IncognitoDialog } from './IncognitoDialog';
 
 export function PurchaseEffects() {
   const { haptics } = usePorts();
@@ -23,5 +24,10 @@ export function PurchaseEffects() {
     );
   });
 
-  return <BoostResultDialog />;
+  return (
+    <>
+      <BoostResultDialog />
+      <IncognitoDialog />
+    </>
+  );
 }
