@@ -72,5 +72,5 @@ export function RestrictedScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl },
+  summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxxl },
 });
