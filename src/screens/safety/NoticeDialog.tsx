@@ -22,8 +22,7 @@ function describeNotice(notice: Announcement): NoticeText {
         icon: 'triangle-exclamation',
         tone: 'gold',
         title: 'You’ve received a warning',
-        message:
-          'A moderator found that you broke our community standards. If it happens again, you may be suspended or banned.',
+        message: 'You broke our community standards. Next time, you may be suspended or banned.',
       };
     case 'photoRemoval':
       return {

@@ -3,16 +3,13 @@ import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconDisc } from '../../components/IconDisc';
-import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../config/theme';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useRestriction } from '../../hooks/safety/useNotices';
 import { useOwnUser } from '../../hooks/useAccount';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { AccountActionsPanel } from '../settings/AccountActionsPanel';
 import { DocumentRow } from '../settings/DocumentRow';
-import { ExportDataRow } from '../settings/ExportDataRow';
 import { SupportRow } from '../settings/SupportRow';
 import { ReasonPanel } from './ReasonPanel';
 
@@ -23,10 +20,8 @@ function describeSuspension(restriction: Restriction | undefined): string {
 }
 
 export function RestrictedScreen() {
-  const navigation = useRootNavigation();
   const isBanned = useOwnUser().status === 'banned';
   const restriction = useRestriction();
-  const signOut = useSignOut();
 
   return (
     <Screen scroll contentStyle={styles.content}>
@@ -51,21 +46,7 @@ export function RestrictedScreen() {
         <SupportRow title="Think we got it wrong?" />
         <DocumentRow documentId="standards" />
       </Panel>
-      <Panel divided>
-        <ExportDataRow />
-        <ListRow
-          icon="arrow-right-from-bracket"
-          title="Sign out"
-          chevron={false}
-          onPress={() => void signOut()}
-        />
-        <ListRow
-          icon="trash-can"
-          title="Delete account"
-          danger
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </Panel>
+      <AccountActionsPanel />
     </Screen>
   );
 }
