@@ -23,6 +23,8 @@ export interface IndexPage extends Partition {
   compactedEntries?: string;
   /** Entries written since the last compaction, by user id. They override `compactedEntries`. */
   changes: Record<string, string>;
+  /** Queryable, unlike `changes`, which is exempt from indexing. */
+  hasChanges: boolean;
 }
 
 export function getPartitionId({ cell, gender }: Partition): string {
@@ -73,5 +75,6 @@ export function createCompactedPage(partition: Partition, entries: readonly stri
     partitionId: getPartitionId(partition),
     compactedEntries: entries.join(ENTRY_SEPARATOR),
     changes: {},
+    hasChanges: false,
   };
 }

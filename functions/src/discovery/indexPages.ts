@@ -15,9 +15,6 @@ import type { ServerContext } from '../core/context';
 import { MAX_IN_FILTER_VALUES } from '../core/documents';
 import { commitOptimistically, updateIfUnchanged } from '../core/optimisticCommit';
 
-/** Bounds memory when all pages are scanned: a full page is about 200 kB. */
-export const PAGES_PER_READ = 20;
-
 interface PartitionCounts {
   memberCountByPageId: Record<string, number>;
 }
@@ -81,7 +78,12 @@ export function writePageEntry(
 ): void {
   batch.set(
     getIndexPages(context).doc(pageId),
-    { ...partition, partitionId: getPartitionId(partition), changes: { [userId]: entry } },
+    {
+      ...partition,
+      partitionId: getPartitionId(partition),
+      changes: { [userId]: entry },
+      hasChanges: true,
+    },
     { merge: true },
   );
 }
@@ -93,7 +95,7 @@ export function removePageEntry(
   userId: string,
 ): void {
   const changes = { [userId]: REMOVED_ENTRY };
-  batch.set(getIndexPages(context).doc(pageId), { changes }, { merge: true });
+  batch.set(getIndexPages(context).doc(pageId), { changes, hasChanges: true }, { merge: true });
 }
 
 export function compactPage(context: ServerContext, pageId: string): Promise<void> {
@@ -120,6 +122,6 @@ async function writeCompactedPage(
   const page = snapshot.data();
   if (!page) return;
   const entries = listPageEntries({ ...page, changes: { ...page.changes, ...extraChanges } });
-  const { compactedEntries, changes } = createCompactedPage(page, entries);
-  updateIfUnchanged(batch, snapshot, { compactedEntries, changes });
+  const { compactedEntries, changes, hasChanges } = createCompactedPage(page, entries);
+  updateIfUnchanged(batch, snapshot, { compactedEntries, changes, hasChanges });
 }

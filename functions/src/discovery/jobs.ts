@@ -1,14 +1,10 @@
-import { iteratePages } from '../core/documents';
-import type { JobContext, JobTable } from '../core/job';
-import { compactPage, getIndexPages, PAGES_PER_READ } from './indexPages';
+import { processDueDocuments, type JobContext, type JobTable } from '../core/job';
+import { compactPage, getIndexPages } from './indexPages';
 
 /** Decks compact the pages that they read; this covers pages that nobody reads. */
-async function compactIndexPages(context: JobContext): Promise<void> {
-  for await (const pages of iteratePages(getIndexPages(context), PAGES_PER_READ)) {
-    const changedPages = pages.filter((page) => Object.keys(page.data().changes).length > 0);
-    await Promise.all(changedPages.map((page) => compactPage(context, page.id)));
-    if (!context.hasTimeLeft()) return;
-  }
+function compactIndexPages(context: JobContext): Promise<void> {
+  const changedPages = getIndexPages(context).where('hasChanges', '==', true).select();
+  return processDueDocuments(context, [changedPages], (page) => compactPage(context, page.id));
 }
 
 export const discoveryJobs = {

@@ -1,5 +1,6 @@
 import { deriveCardContent, type CardContent } from '@daylit/domain/discovery/storedCard';
 import { listEarnedBadgeRefs } from '../badges/readEarnedBadges';
+import { readLatestBoost } from '../billing/readLatestBoost';
 import type { ServerContext } from '../core/context';
 import { readExistingDocuments, readQuery } from '../core/documents';
 
@@ -36,11 +37,4 @@ export async function readCardContents(
     contents.set(user.id, content);
   }
   return contents;
-}
-
-async function readLatestBoost({ collections }: ServerContext, userId: string) {
-  const [boost] = await readQuery(
-    collections.boosts.where('userId', '==', userId).orderBy('endsAt', 'desc').limit(1),
-  );
-  return boost;
 }

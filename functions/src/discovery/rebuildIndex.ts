@@ -10,13 +10,15 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { iteratePages, readQuery } from '../core/documents';
 import { commitOptimistically } from '../core/optimisticCommit';
-import { compactPage, getIndexPages, getIndexPartitions, PAGES_PER_READ } from './indexPages';
+import { compactPage, getIndexPages, getIndexPartitions } from './indexPages';
 import { readLikerPages, replaceLikerPages } from './likerLists';
 import { readStoredCards } from './memberCards';
 import { getSeenListRef, replaceSeenList } from './seenLists';
 import { repairMemberIndex } from './syncMemberIndex';
 
 const CONCURRENT_MEMBER_COUNT = 10;
+/** Bounds memory: a full page is about 200 kB. */
+const PAGES_PER_READ = 20;
 
 /** Derives every card, page, seen list and liker list again. Safe while the app is in use. */
 export async function rebuildIndex(context: ServerContext): Promise<{ memberCount: number }> {
