@@ -36,7 +36,7 @@ export function Banner({ text, title, icon, tone = 'info', action, style }: Bann
   useAnnouncement(isError ? text : null);
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
-      <View style={styles.notice}>
+      <View style={[styles.notice, Boolean(title) && styles.fullWidth]}>
         <Icon name={icon ?? defaultIcon} tone={iconTone} />
         <View role={isError ? 'alert' : undefined} style={styles.text}>
           {title ? <AppText variant="label">{title}</AppText> : null}
@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xs,
   },
+  // Wraps the action onto a row of its own.
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
 });

@@ -21,7 +21,7 @@ type CitySearchProps = {
 /** Render it inside a scrolling container. */
 export function CitySearch({ onSelect, autoFocus, disabled }: CitySearchProps) {
   const [text, setText] = useState('');
-  const { cities, refusal, isFetching, reload } = useCitySearch(text);
+  const { cities, refusal, isFetching, reloadData } = useCitySearch(text);
 
   function renderResults() {
     if (cities?.length) {
@@ -42,7 +42,7 @@ export function CitySearch({ onSelect, autoFocus, disabled }: CitySearchProps) {
     }
     if (isFetching) return <LoadingState label="Searching" />;
     if (refusal) {
-      const action = { label: 'Try again', onPress: reload };
+      const action = { label: 'Try again', onPress: reloadData };
       return <Banner tone="error" text={describeRefusal(refusal)} action={action} />;
     }
     if (cities === null) return null;

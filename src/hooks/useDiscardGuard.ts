@@ -8,7 +8,7 @@ export function useDiscardGuard(hasUnsavedWork: boolean, options?: Partial<Confi
   usePreventRemove(hasUnsavedWork, ({ data }) => {
     void confirm({
       title: 'Discard your changes?',
-      message: 'They have not been saved.',
+      message: 'They haven’t been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       destructive: true,

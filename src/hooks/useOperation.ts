@@ -23,7 +23,7 @@ export function useOperation<Name extends OperationName>(operation: Name) {
   const [pendingCount, setPendingCount] = useState(0);
   const unansweredRef = useRef<{ input: OperationInput<Name>; operationId: string }>(null);
 
-  const run = useCallback(
+  const runOperation = useCallback(
     async (input: OperationInput<Name>): Promise<OperationOutcome<OperationOutput<Name>>> => {
       const unanswered = unansweredRef.current;
       const operationId =
@@ -45,5 +45,5 @@ export function useOperation<Name extends OperationName>(operation: Name) {
     [dispatch, operation],
   );
 
-  return { run, isPending: pendingCount > 0 };
+  return { runOperation, isPending: pendingCount > 0 };
 }

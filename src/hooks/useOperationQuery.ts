@@ -18,7 +18,7 @@ export function useOperationQuery<Name extends OperationName>(
 ) {
   const { currentData, error, isFetching, isUninitialized, refetch } =
     serverApi.useReadOperationQuery(input === null ? skipToken : { operation, input });
-  const reload = useCallback(() => {
+  const reloadData = useCallback(() => {
     if (!isUninitialized) void refetch();
   }, [isUninitialized, refetch]);
 
@@ -27,6 +27,6 @@ export function useOperationQuery<Name extends OperationName>(
     data: currentData as OperationOutput<Name> | undefined,
     refusal: error as RefusalData | undefined,
     isFetching,
-    reload,
+    reloadData,
   };
 }

@@ -1,24 +1,33 @@
-import { useProfileRefusalToast } from '../hooks/useProfileRefusalToast';
-import { AccountEffects } from '../screens/account/AccountEffects';
-import { DiscoverEffects } from '../screens/discover/DiscoverEffects';
-import { EngagementEffects } from '../screens/earnedBadges/EngagementEffects';
-import { ConversationEffects } from '../screens/matches/ConversationEffects';
-import { PhotoEffects } from '../screens/myProfile/PhotoEffects';
+import { useVisitReporting } from '../hooks/account/useVisitReporting';
+import { useConversationSync } from '../hooks/chat/useConversationSync';
+import { useSwipeRefusals } from '../hooks/discover/useSwipeRefusals';
+import { usePushMessages } from '../hooks/notifications/usePushMessages';
+import { usePushTokenRegistration } from '../hooks/notifications/usePushTokenRegistration';
+import { useMatchImageCleanup } from '../hooks/photos/useMatchImageCleanup';
+import { useDeferredReports } from '../hooks/safety/useDeferredReports';
+import { MatchModal } from '../screens/discover/MatchModal';
+import { LevelCelebration } from '../screens/earnedBadges/LevelCelebration';
 import { PurchaseEffects } from '../screens/paywall/PurchaseEffects';
-import { SafetyEffects } from '../screens/safety/SafetyEffects';
+import { NoticeDialog } from '../screens/safety/NoticeDialog';
+import { ReportConfirmation } from '../screens/safety/ReportConfirmation';
 
 /** Subscriptions and overlays that run on every screen of an active member. */
 export function MemberEffects() {
-  useProfileRefusalToast();
+  useVisitReporting();
+  usePushTokenRegistration();
+  usePushMessages();
+  useConversationSync();
+  useMatchImageCleanup();
+  useDeferredReports();
+  useSwipeRefusals();
+
   return (
     <>
-      <AccountEffects />
-      <DiscoverEffects />
-      <EngagementEffects />
-      <ConversationEffects />
-      <PhotoEffects />
+      <MatchModal />
+      <LevelCelebration />
       <PurchaseEffects />
-      <SafetyEffects />
+      <ReportConfirmation />
+      <NoticeDialog />
     </>
   );
 }

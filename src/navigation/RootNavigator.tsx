@@ -4,6 +4,7 @@ import { colors, motion } from '../config/theme';
 import { usePushTokenRemoval } from '../hooks/notifications/usePushTokenRemoval';
 import { useAppStage, type AppStage } from '../hooks/useAppStage';
 import { useConfirmControls } from '../hooks/useConfirm';
+import { useOutboxRefusalToasts } from '../hooks/useOutboxRefusalToasts';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { AccountDeletedScreen } from '../screens/settings/AccountDeletedScreen';
 import { MainTabs } from './MainTabs';
@@ -68,6 +69,7 @@ export function RootNavigator() {
   // A push or a sanction can replace the screen that asked for a confirmation.
   const { cancelConfirmation } = useConfirmControls();
   usePushTokenRemoval();
+  useOutboxRefusalToasts();
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { readAccountValue, writeAccountValues } from '../services/accountStorage';
 import type { CrashReporter } from '../services/ports';
+import { trimConversations } from './conversations/trimConversations';
 import { PERSISTED_SLICES } from './rootReducer';
 import type { AppStore, RootState } from './storeTypes';
 
@@ -31,7 +32,8 @@ export function startPersistence(store: AppStore, userId: string, crashReporter:
       (name) => state[name] !== savedState[name],
     );
     if (names.length === 0) return;
-    await writeAccountValues(userId, pick(state, names));
+    const storedState = { ...state, conversations: trimConversations(state.conversations) };
+    await writeAccountValues(userId, pick(storedState, names));
     savedState = state;
   }
 

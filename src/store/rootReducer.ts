@@ -13,7 +13,7 @@ import { onboardingSlice } from './slices/onboardingSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { purchasesSlice } from './slices/purchasesSlice';
 
-/** Saved whole to AsyncStorage, per account, so they must hold no in-flight state. */
+/** Saved to AsyncStorage, per account, so they must hold no in-flight state. */
 export const PERSISTED_SLICES = [
   accountSlice,
   celebrationsSlice,

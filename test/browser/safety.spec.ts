@@ -104,7 +104,6 @@ test('unblocks a member from Settings', async ({ server, openPhone }) => {
   const page = await openPhone(maya);
   await pressButton(page, 'Report or block Declan');
   await pressButton(page, /^Block/);
-  await pressButton(page, 'Block');
   await expect.poll(readBlockList).toMatchObject([{ name: 'Declan' }]);
 
   await openBlockedMembers(page);

@@ -28,3 +28,11 @@ test.each([
   fireEvent.press(screen.getByLabelText('Send game'));
   expect(screen.getByText(expected)).toBeTruthy();
 });
+
+test('two presses block a match and close the chat', async () => {
+  const { navigation } = await renderScreen('Chat', { matchId }, SAMPLE_CONTENT);
+  fireEvent.press(screen.getByLabelText('Chat options'));
+  fireEvent.press(screen.getByText('Block'));
+  expect(await screen.findByText('Maya is blocked.')).toBeOnTheScreen();
+  expect(navigation.getState().routes).toMatchObject([{ name: 'Tabs' }]);
+});

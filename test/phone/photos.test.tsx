@@ -108,3 +108,17 @@ test('deletes the temporary file on a retake', async () => {
   await pressButton('Retake');
   expect(image.release).toHaveBeenCalledTimes(1);
 });
+
+test('warns before a sign-out during an upload', async () => {
+  const image = {
+    previewUri: 'file:///upload.jpg',
+    readBase64: async () => '',
+    release: jest.fn(),
+  };
+  const ports = { gallery: { pickImages: async () => [image] } };
+  await renderScreen('Tabs', { screen: 'MyProfile' }, { ports });
+  await pressButton('Add from gallery');
+  await pressButton('Settings');
+  fireEvent.press(screen.getByText('Sign out'));
+  expect(await screen.findByText('Some things haven’t been sent')).toBeOnTheScreen();
+});

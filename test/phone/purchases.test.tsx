@@ -2,7 +2,9 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { STORE_LISTINGS } from '../../dev/billing/storeListings';
+import { createMemberDocuments } from './support/memberDocuments';
 import { renderApp, renderScreen } from './support/renderScreen';
+import { SAMPLE_CONTENT } from './support/sampleContent';
 
 const TRANSACTION = {
   transactionId: 'payment-1',
@@ -51,4 +53,10 @@ test('leaves a transaction unfinished while the server has not answered', async 
   const billing = createBilling([TRANSACTION]);
   await renderApp({ ports: { billing } });
   expect(billing.finishTransaction).not.toHaveBeenCalled();
+});
+
+test('a swipe in a lapsed incognito offers a renewal', async () => {
+  await renderApp({ ...SAMPLE_CONTENT, documents: createMemberDocuments({ incognito: true }) });
+  fireEvent.press(screen.getByLabelText('Like'));
+  expect(await screen.findByText('Renew Daylit Plus')).toBeOnTheScreen();
 });

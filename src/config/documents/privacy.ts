@@ -74,6 +74,7 @@ export const PRIVACY: DocumentContent = {
         `Your messages stay for ${formatDays(CHAT_LIMITS.endedMatchRetentionMs)}, so that a conversation can still be reported. If a former match does report or block you, their block list shows the name they knew you by, for the same length of time.`,
         'The text evidence in an open report stays until that case is closed.',
         `A scrambled form of your sign-in stays for ${formatDays(SAFETY_LIMITS.deletedSignInRetentionMs)}, or for as long as a ban lasts, so that nobody escapes a penalty by joining again.`,
+        'We also keep two records that no longer name you: the fingerprints of your fresh photos, so that they can’t be used again, and your store transactions, so that a purchase counts only once and a subscription can be restored.',
       ],
     },
   ],

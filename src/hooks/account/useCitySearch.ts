@@ -15,7 +15,7 @@ export function useCitySearch(text: string) {
   }, [query]);
 
   const isSearchable = debouncedQuery.length >= PROFILE_LIMITS.minCityQueryLength;
-  const { data, refusal, isFetching, reload } = useOperationQuery(
+  const { data, refusal, isFetching, reloadData } = useOperationQuery(
     'searchCities',
     isSearchable ? { query: debouncedQuery } : null,
   );
@@ -24,5 +24,5 @@ export function useCitySearch(text: string) {
   const cities = isSearchable && !refusal ? (data?.cities ?? previousCities) : null;
   if (cities !== previousCities) setPreviousCities(cities);
 
-  return { cities, refusal, isFetching, reload };
+  return { cities, refusal, isFetching, reloadData };
 }

@@ -48,7 +48,7 @@ export function usePasskeys() {
       destructive: true,
     });
     if (!isConfirmed) return;
-    const outcome = await removal.run({ passkeyId: passkey.id });
+    const outcome = await removal.runOperation({ passkeyId: passkey.id });
     if (outcome.ok) dispatch(invalidateOperations('listPasskeys'));
     else showToast(describeRefusal(outcome.refusal), 'error');
   }

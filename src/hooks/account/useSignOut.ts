@@ -12,10 +12,12 @@ const ONBOARDING_WARNING = {
   message: 'If you sign out now, your answers so far will be lost.',
 };
 
-function selectSignOutWarning({ account, onboarding, outbox, conversations, notices }: RootState) {
+function selectSignOutWarning(state: RootState) {
+  const { account, onboarding, outbox, conversations, notices, images } = state;
   if (!account.user && onboarding.name !== '') return ONBOARDING_WARNING;
   const hasUnsentData =
     outbox.items.length > 0 ||
+    images.unsentUploadCount > 0 ||
     notices.deferredReports.length > 0 ||
     Object.keys(conversations.drafts).length > 0 ||
     conversations.settledItems.some(({ delivery }) => delivery.status === 'failed');

@@ -34,6 +34,6 @@ export function useConversationList() {
     hasMore: fullList?.hasMore ?? false,
     hasPeerError: hasPeerLoadFailed && isPeerMissing,
     reloadPeers,
-    loadMore: (listName: MatchListName) => void dispatch(moreMatchesRequested(listName)),
+    loadMoreMatches: (listName: MatchListName) => void dispatch(moreMatchesRequested(listName)),
   };
 }

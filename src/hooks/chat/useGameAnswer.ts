@@ -1,15 +1,9 @@
 import { isCompleteAnswer } from '@daylit/domain/chat/games';
-import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import type { GameMessage } from '@daylit/domain/model/messages';
 import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  outboxItemDelivered,
-  outboxItemQueued,
-  outboxItemRefused,
-} from '../../store/slices/outboxSlice';
+import { outboxItemDelivered, outboxItemQueued } from '../../store/slices/outboxSlice';
 import { useActionListener } from '../useActionListener';
-import { useToast } from '../useToast';
 
 /** The member's choices in an open game. They are locked from submission until the reveal. */
 export function useGameAnswer({ id: messageId, payload }: GameMessage) {
@@ -48,13 +42,4 @@ export function useGameAnswer({ id: messageId, payload }: GameMessage) {
     selectOption,
     submitAnswer,
   };
-}
-
-export function useAnswerRefusalToast(): void {
-  const showToast = useToast();
-  useActionListener(outboxItemRefused, ({ type, refusal }) => {
-    if (type === 'answerGame') {
-      showToast(`Your answer was not sent. ${describeRefusal(refusal)}`, 'error');
-    }
-  });
 }

@@ -24,7 +24,7 @@ export function useGameSender(matchId: string, game: GameType, hasInput: boolean
 
   useDiscardGuard(hasInput && !isQueued, {
     title: 'Discard this game?',
-    message: 'It has not been sent.',
+    message: 'It hasn’t been sent.',
   });
   useEffect(() => {
     if (isQueued) navigation.popTo('Chat', { matchId });

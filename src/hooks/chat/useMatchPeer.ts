@@ -14,17 +14,17 @@ export function useCachedPeer(matchId: string): MatchPeer | undefined {
 /** The other member of an active match: cached at once, then refreshed. */
 export function useMatchPeer({ id: matchId, lastActivityAt }: Match): MatchPeer | undefined {
   const cachedPeer = useCachedPeer(matchId);
-  const { data, reload } = useOperationQuery('getMatchPeers', { matchIds: [matchId] });
-  useForegroundEffect(reload);
+  const { data, reloadData } = useOperationQuery('getMatchPeers', { matchIds: [matchId] });
+  useForegroundEffect(reloadData);
   useActionListener(outboxItemRefused, ({ refusal }) => {
-    if (refusal.code === 'peerUnavailable') reload();
+    if (refusal.code === 'peerUnavailable') reloadData();
   });
 
   // A new message shows that a suspension has been lifted.
   const isUnavailable = data?.peers[0]?.isAvailable === false;
   useEffect(() => {
-    if (isUnavailable) reload();
-  }, [isUnavailable, lastActivityAt, reload]);
+    if (isUnavailable) reloadData();
+  }, [isUnavailable, lastActivityAt, reloadData]);
 
   return data?.peers[0] ?? cachedPeer;
 }

@@ -13,14 +13,14 @@ import { useHiddenMemberIds } from './useHiddenMemberIds';
 export function useMemberProfile(userId: string, cachedCard: MemberCard | undefined) {
   const dispatch = useAppDispatch();
   const now = useServerTime();
-  const { data, refusal, isFetching, reload } = useOperationQuery('getProfile', { userId });
+  const { data, refusal, isFetching, reloadData } = useOperationQuery('getProfile', { userId });
   const isOwnProfile = userId === useOwnUserId();
   const isHidden = useHiddenMemberIds().has(userId);
   const isInDeck = useAppSelector((state) => state.deck.cards.some(({ id }) => id === userId));
   const isUnavailable = refusal?.code === 'memberUnavailable' && !isFetching;
 
   useActionListener(matchFound, (peer) => {
-    if (peer.userId === userId) reload();
+    if (peer.userId === userId) reloadData();
   });
   useEffect(() => {
     if (isUnavailable) dispatch(memberFoundUnavailable({ userId }));
@@ -40,6 +40,6 @@ export function useMemberProfile(userId: string, cachedCard: MemberCard | undefi
     isUnavailable,
     refusal,
     isFetching,
-    reload,
+    reloadData,
   };
 }

@@ -31,7 +31,7 @@ export function useUnseenMatch() {
   const swipedCard = useAppSelector(
     (state) => state.deck.recentSwipes.find((swipe) => swipe.card.id === peerId)?.card,
   );
-  useForegroundEffect(profile.reload);
+  useForegroundEffect(profile.reloadData);
 
   const acknowledgeMatch = useCallback(() => {
     if (matchId) dispatch(outboxItemQueued({ type: 'acknowledgeMatch', input: { matchId } }));

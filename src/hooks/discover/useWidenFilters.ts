@@ -16,7 +16,7 @@ export function useWidenFilters() {
   const showToast = useToast();
 
   async function disableHardFilters() {
-    const outcome = await setHardFilters.run({ enabled: false });
+    const outcome = await setHardFilters.runOperation({ enabled: false });
     if (outcome.ok) showToast('Hard filters are off. You’ll see everyone nearby.', 'success');
     else showToast(describeRefusal(outcome.refusal), 'error');
   }

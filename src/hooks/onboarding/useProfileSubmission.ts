@@ -8,7 +8,7 @@ import { useOnboardingDraft } from './useOnboardingDraft';
 /** Accepts the community standards and creates the profile from the draft. */
 export function useProfileSubmission() {
   const { draft, birthDate, prefs } = useOnboardingDraft();
-  const { run: createProfile, isPending } = useOperation('createProfile');
+  const { runOperation: createProfile, isPending } = useOperation('createProfile');
   const [error, setError] = useState<string>();
 
   async function submitProfile() {

@@ -20,7 +20,7 @@ const UNREADABLE_TEXT = 'That shot couldn’t be read from your phone. Take a ne
 
 export function useSaveShot(shot: Shot) {
   const { crashReporter } = usePorts();
-  const { run } = useOperation('saveFreshPhoto');
+  const { runOperation } = useOperation('saveFreshPhoto');
   const [state, setState] = useState<SaveState>({ status: 'idle' });
 
   async function sendShot(replacedPhotoId: string | null): Promise<SaveState> {
@@ -31,7 +31,7 @@ export function useSaveShot(shot: Shot) {
       return { status: 'rejected', errorText };
     }
     const imageBase64 = await shot.image.readBase64();
-    const outcome = await run({ ...ticket.result, imageBase64, replacedPhotoId });
+    const outcome = await runOperation({ ...ticket.result, imageBase64, replacedPhotoId });
     if (outcome.ok) return { status: 'saved' };
 
     const errorText = describeRefusal(outcome.refusal);

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LocalImage } from '../../services/ports';
 import { callOperation } from '../../store/callOperation';
 import { useAppDispatch } from '../../store/hooks';
+import { unsentUploadsCounted } from '../../store/slices/imagesSlice';
 import { createId } from '../../utils/createId';
 import { usePorts } from '../usePorts';
 import { useToast } from '../useToast';
@@ -41,6 +42,11 @@ export function useUploadQueue() {
 
   const releaseImages = useEffectEvent(() => queue.forEach(({ image }) => void image.release()));
   useEffect(() => () => releaseImages(), []);
+
+  const unsentCount = queue.filter(({ state }) => state.status !== 'added').length;
+  useEffect(() => {
+    dispatch(unsentUploadsCounted(unsentCount));
+  }, [dispatch, unsentCount]);
 
   function setUploadState(id: string, state: UploadState) {
     setQueue((uploads) => {

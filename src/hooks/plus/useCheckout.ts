@@ -24,11 +24,16 @@ export function useCheckout() {
   const [result, setResult] = useState<CheckoutResult | null>(null);
   useActionListener(transactionDelivered, () => setResult({ status: 'delivered' }));
 
-  async function runTask(task: CheckoutTask, run: (billing: Billing) => Promise<CheckoutResult>) {
+  async function runTask(
+    task: CheckoutTask,
+    callStore: (billing: Billing) => Promise<CheckoutResult>,
+  ) {
     if (!ports.billing || activeTask !== null) return;
     setActiveTask(task);
     setResult(null);
-    setResult(await run(ports.billing).catch(() => ({ status: 'storeUnreachable' as const })));
+    setResult(
+      await callStore(ports.billing).catch(() => ({ status: 'storeUnreachable' as const })),
+    );
     setActiveTask(null);
   }
 

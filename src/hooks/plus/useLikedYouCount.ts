@@ -19,7 +19,7 @@ export function useLikedYouCount() {
   function refreshCount() {
     if (navigation.isFocused()) dispatch(invalidateOperations('countLikedYou'));
   }
-  useFocusEffect(query.reload);
+  useFocusEffect(query.reloadData);
   useForegroundEffect(refreshCount);
   useActionListener(outboxItemDelivered, refreshCount);
 

@@ -24,7 +24,8 @@ export function usePerkSwitches() {
   }
 
   function setSwitch(perk: keyof typeof switchOperations, enabled: boolean) {
-    const saveSwitch = () => void switchOperations[perk].run({ enabled }).then(reportRefusal);
+    const saveSwitch = () =>
+      void switchOperations[perk].runOperation({ enabled }).then(reportRefusal);
     if (enabled) requirePlus(perk, saveSwitch);
     else saveSwitch();
   }
@@ -38,6 +39,6 @@ export function usePerkSwitches() {
     isPending: [endTravel, ...Object.values(switchOperations)].some(({ isPending }) => isPending),
     setHardFilters: (enabled: boolean) => setSwitch('hardFilters', enabled),
     setIncognito: (enabled: boolean) => setSwitch('incognito', enabled),
-    returnHome: () => void endTravel.run({}).then(reportRefusal),
+    returnHome: () => void endTravel.runOperation({}).then(reportRefusal),
   };
 }

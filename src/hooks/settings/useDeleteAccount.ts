@@ -7,7 +7,7 @@ import { useToast } from '../useToast';
 
 export function useDeleteAccount() {
   const { firebase, appleSignIn, crashReporter } = usePorts();
-  const { run } = useOperation('deleteAccount');
+  const { runOperation } = useOperation('deleteAccount');
   const clearAccount = useClearAccount();
   const showToast = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -32,7 +32,7 @@ export function useDeleteAccount() {
 
   async function deleteAccount() {
     setIsDeleting(true);
-    const outcome = (await revokeAppleToken()) ? await run({}) : null;
+    const outcome = (await revokeAppleToken()) ? await runOperation({}) : null;
     if (outcome?.ok) {
       await clearAccount();
       showToast('Your account has been deleted.', 'success');

@@ -12,8 +12,8 @@ export function useCodeRequest() {
   return {
     requestCode: ({ channel, address }: CodeDestination) =>
       channel === 'email'
-        ? emailRequest.run({ email: address })
-        : phoneRequest.run({ phoneNumber: address }),
+        ? emailRequest.runOperation({ email: address })
+        : phoneRequest.runOperation({ phoneNumber: address }),
     isRequesting: emailRequest.isPending || phoneRequest.isPending,
   };
 }

@@ -1,11 +1,12 @@
-import { CameraScreen } from '../../screens/camera/CameraScreen';
-import { EditProfileScreen, type EditProfileTab } from '../../screens/myProfile/EditProfileScreen';
 import { AlbumScreen } from '../../screens/album/AlbumScreen';
 import { AlbumViewerScreen } from '../../screens/album/AlbumViewerScreen';
+import { CameraScreen } from '../../screens/camera/CameraScreen';
+import { EditProfileScreen, type EditProfileTab } from '../../screens/myProfile/EditProfileScreen';
 import { RootStack } from '../RootStack';
 
 export type PhotoRouteParams = {
-  Camera: undefined;
+  /** A saved photo leads to My Profile, unless `returnsToCaller` is set. */
+  Camera: { returnsToCaller: boolean } | undefined;
   EditProfile: { tab: EditProfileTab } | undefined;
   Album: { userId: string; name: string };
   AlbumViewer: { userId: string; initialIndex: number };

@@ -37,7 +37,7 @@ export function LocationScreen({ navigation }: RootScreenProps<'Location'>) {
   const { hasDevicePosition, checkDevicePosition } = useHasDevicePosition();
   const { locateDevice, isLocating, failure, dismissFailure, openSystemSettings } =
     useDeviceLocator();
-  const { run: setLocation, isPending: isSaving } = useOperation('setLocation');
+  const { runOperation: setLocation, isPending: isSaving } = useOperation('setLocation');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const isFollowingDevice = user.locationSource === 'device' && hasDevicePosition !== false;

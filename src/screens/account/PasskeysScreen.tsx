@@ -27,11 +27,13 @@ function describeUsage({ createdAt, lastUsedAt }: PasskeySummary): string {
 
 export function PasskeysScreen({ navigation }: RootScreenProps<'Passkeys'>) {
   const { query, addPasskey, isAdding, removePasskey, isRemoving } = usePasskeys();
-  const { data, refusal, isFetching, reload } = query;
+  const { data, refusal, isFetching, reloadData } = query;
 
   function renderContent() {
     if (!data && refusal) {
-      return <ErrorState message={describeRefusal(refusal)} busy={isFetching} onRetry={reload} />;
+      return (
+        <ErrorState message={describeRefusal(refusal)} busy={isFetching} onRetry={reloadData} />
+      );
     }
     if (!data) return <LoadingState />;
     if (data.passkeys.length === 0) {

@@ -29,7 +29,7 @@ function LockedAlbum({ name }: Pick<AlbumOwnerProps, 'name'>) {
 }
 
 function UnlockedAlbum({ userId, name }: AlbumOwnerProps) {
-  const { uploads, isLocked, refusal, isFetching, reload } = useAlbum(userId);
+  const { uploads, isLocked, refusal, isFetching, reloadData } = useAlbum(userId);
   if (isLocked) return <LockedAlbum name={name} />;
   if (uploads?.length === 0) return <Banner icon="images" text="No photos in this album yet." />;
   if (uploads) return <AlbumGrid userId={userId} uploads={uploads} />;
@@ -38,7 +38,7 @@ function UnlockedAlbum({ userId, name }: AlbumOwnerProps) {
     <Banner
       tone="error"
       text={describeRefusal(refusal)}
-      action={{ label: 'Try again', onPress: reload, busy: isFetching }}
+      action={{ label: 'Try again', onPress: reloadData, busy: isFetching }}
     />
   );
 }

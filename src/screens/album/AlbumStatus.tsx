@@ -8,7 +8,7 @@ type AlbumStatusProps = { album: ReturnType<typeof useAlbum> };
 
 /** Fills a screen whose album has no photo to show. */
 export function AlbumStatus({ album }: AlbumStatusProps) {
-  const { uploads, isLocked, refusal, isFetching, reload } = album;
+  const { uploads, isLocked, refusal, isFetching, reloadData } = album;
   if (uploads) {
     const text = 'Moments that they add to their album will show here.';
     return <EmptyState icon="images" title="No photos yet" text={text} />;
@@ -16,5 +16,5 @@ export function AlbumStatus({ album }: AlbumStatusProps) {
   if (!refusal) return <LoadingState />;
   const message = describeRefusal(refusal);
   if (isLocked) return <EmptyState icon="lock" title="This album is closed" text={message} />;
-  return <ErrorState message={message} onRetry={reload} busy={isFetching} />;
+  return <ErrorState message={message} onRetry={reloadData} busy={isFetching} />;
 }

@@ -23,10 +23,10 @@ export function BoostActions({ onClose }: BoostActionsProps) {
   const mainPhoto = useMainPhoto();
   const isRunning = useBoostRemainingMs() > 0;
   const { hasWeeklyBoost, purchasedCount } = useBoostCredits();
-  const { run, isPending } = useOperation('startBoost');
+  const { runOperation, isPending } = useOperation('startBoost');
 
   async function startBoost() {
-    const outcome = await run({});
+    const outcome = await runOperation({});
     if (outcome.ok) haptics.playSuccess();
     else showToast(describeRefusal(outcome.refusal), 'error');
   }

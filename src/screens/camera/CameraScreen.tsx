@@ -9,7 +9,7 @@ import { DEFAULT_CAMERA_SETTINGS } from './cameraSettings';
 import { CaptureStep } from './CaptureStep';
 import { ShotPreview } from './ShotPreview';
 
-export function CameraScreen({ navigation }: RootScreenProps<'Camera'>) {
+export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>) {
   const { haptics } = usePorts();
   const showToast = useToast();
   const [isOnboarding] = useState(useOwnUser().onboardedAt === null);
@@ -23,7 +23,8 @@ export function CameraScreen({ navigation }: RootScreenProps<'Camera'>) {
     // The first photo ends onboarding, and the navigator then replaces this screen by itself.
     if (isOnboarding) return;
     showToast('Your fresh photo is on your profile.', 'success');
-    navigation.popTo('Tabs', { screen: 'MyProfile' });
+    if (route.params?.returnsToCaller) closeCamera();
+    else navigation.popTo('Tabs', { screen: 'MyProfile' });
   }
 
   if (isGuideOpen) {

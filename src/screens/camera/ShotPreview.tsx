@@ -19,7 +19,7 @@ import { ReplacementPicker } from './ReplacementPicker';
 
 const DISCARD_QUESTION = {
   title: 'Discard this photo?',
-  message: 'It has not been saved yet.',
+  message: 'It hasn’t been saved yet.',
   cancelLabel: 'Keep it',
 };
 const LEAVE_WHILE_SAVING_QUESTION = {

@@ -1,7 +1,7 @@
 import type { Match } from '@daylit/domain/model/matching';
 import { intersection } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../config/theme';
@@ -43,11 +43,6 @@ export function ActiveChat({ match, peerId, onReport }: ActiveChatProps) {
       ? listUnusedPrompts({ sharedBadgeIds, peerBadgeIds, seed: match.id }, messages)
       : [];
 
-  function openGameSheet() {
-    Keyboard.dismiss();
-    setIsGameSheetOpen(true);
-  }
-
   const footer =
     peer?.isAvailable === false ? (
       <Banner icon="pause" text={`${peerName} can’t get messages right now.`} />
@@ -56,7 +51,7 @@ export function ActiveChat({ match, peerId, onReport }: ActiveChatProps) {
         matchId={match.id}
         peerName={peer?.name}
         prompts={prompts}
-        onOpenGames={openGameSheet}
+        onOpenGames={() => setIsGameSheetOpen(true)}
       />
     );
 

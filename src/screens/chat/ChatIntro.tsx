@@ -3,7 +3,8 @@ import type { MatchPeer } from '@daylit/domain/contract/chat';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Chip } from '../../components/Chip';
+import { BadgeChip } from '../../components/BadgeChip';
+import { ChipRow } from '../../components/ChipRow';
 import { Glow } from '../../components/Glow';
 import { colors, spacing } from '../../config/theme';
 
@@ -30,11 +31,11 @@ export function ChatIntro({ peer, sharedBadgeIds }: ChatIntroProps) {
           ? 'Start with what you have in common, or break the ice with a game.'
           : 'Pick a prompt below, or break the ice with a game.'}
       </AppText>
-      <View style={styles.badges}>
-        {getIdentityBadges(sharedBadgeIds).map(({ id, label, icon }) => (
-          <Chip key={id} label={label} icon={icon} size="small" selected />
+      <ChipRow centered style={styles.badges}>
+        {getIdentityBadges(sharedBadgeIds).map((badge) => (
+          <BadgeChip key={badge.id} badge={badge} size="small" selected />
         ))}
-      </View>
+      </ChipRow>
     </View>
   );
 }
@@ -48,11 +49,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   avatar: { marginVertical: spacing.md },
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-  },
+  badges: { paddingTop: spacing.sm },
 });

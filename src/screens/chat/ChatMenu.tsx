@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { useUnmatch } from '../../hooks/chat/useUnmatch';
-import { useBlockMember } from '../../hooks/safety/useBlockMember';
+import { useBlockAction } from '../../hooks/safety/useBlockAction';
 
 type ChatMenuProps = {
   peerId: string;
@@ -15,21 +14,16 @@ type ChatMenuProps = {
 
 export function ChatMenu({ peerId, name, onOpenProfile, onOpenAlbum, onReport }: ChatMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const blockMember = useBlockMember();
+  const blockAction = useBlockAction(peerId, name);
   const unmatchPeer = useUnmatch(peerId, {
     title: `Unmatch ${name}?`,
     message: 'The chat and your albums close for both of you. This can’t be undone.',
     confirmLabel: 'Unmatch',
   });
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <IconButton icon="ellipsis" label="Chat options" onPress={openMenu} />
+      <IconButton icon="ellipsis" label="Chat options" onPress={() => setIsOpen(true)} />
       <ActionSheet
         visible={isOpen}
         onClose={() => setIsOpen(false)}
@@ -38,12 +32,7 @@ export function ChatMenu({ peerId, name, onOpenProfile, onOpenAlbum, onReport }:
           { label: 'View profile', icon: 'user', onPress: onOpenProfile },
           { label: 'Open album', icon: 'images', onPress: onOpenAlbum },
           { label: 'Unmatch', icon: 'heart-crack', onPress: unmatchPeer },
-          {
-            label: 'Block',
-            icon: 'ban',
-            danger: true,
-            onPress: () => void blockMember({ userId: peerId, name }),
-          },
+          blockAction,
           { label: 'Report', icon: 'flag', danger: true, onPress: onReport },
         ]}
       />

@@ -1,6 +1,5 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import type { Match } from '@daylit/domain/model/matching';
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { ButtonProps } from '../../components/Button';
@@ -14,6 +13,7 @@ import { useOutgoingItems } from '../../hooks/chat/useOutgoingItems';
 import { useUnmatch } from '../../hooks/chat/useUnmatch';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerTime } from '../../hooks/useServerTime';
+import { formatDayAndMonth } from '../../utils/formatDate';
 import { describeMatchDate, UNKNOWN_FORMER_PEER_NAME } from './chatText';
 
 type EndedChatProps = {
@@ -27,7 +27,7 @@ type EndedChatProps = {
 function describeEnding(match: Match | null): string {
   const summary = 'Neither of you can read it or write in it now.';
   if (!match?.endedAt) return summary;
-  const lastReportDay = format(match.endedAt + CHAT_LIMITS.endedMatchRetentionMs, 'd MMMM');
+  const lastReportDay = formatDayAndMonth(match.endedAt + CHAT_LIMITS.endedMatchRetentionMs);
   return `${summary} If something wasn’t right, you can still report it before ${lastReportDay}.`;
 }
 

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
+import { formatClockTime } from '../../utils/formatDate';
 
 const DAYS_PER_WEEK = 7;
 
@@ -15,10 +16,6 @@ function formatDay(time: number, now: number, weekdayPattern = 'EEEE'): string {
   if (ageInDays === 1) return 'Yesterday';
   if (ageInDays < DAYS_PER_WEEK) return format(time, weekdayPattern);
   return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
-}
-
-function formatClockTime(time: number): string {
-  return format(time, 'HH:mm');
 }
 
 export function formatActivityTime(time: number, now: number): string {

@@ -1,7 +1,7 @@
 import type { MemberCard } from '@daylit/domain/contract/cards';
 import { compact } from 'es-toolkit';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BadgeChip } from '../../components/BadgeChip';
 import { ChipRow } from '../../components/ChipRow';
@@ -11,12 +11,13 @@ import { IconDisc } from '../../components/IconDisc';
 import { PhotoPill } from '../../components/PhotoPill';
 import { gradients, spacing } from '../../config/theme';
 import { useCardComparison } from '../../hooks/discover/useCardComparison';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { usePorts } from '../../hooks/usePorts';
 import { describeSharedBadgeCount, describeUnmetPreferences } from './cardText';
 
 const SCRIM_STOPS = [0, 0.35, 1];
-/** Below this window height, in units of the text size, all five chips would cover the face. */
-const COMPACT_HEIGHT = 700;
+/** Below this height, all five chips would cover the face. */
+const COMPACT_HEIGHT = 660;
 const COMPACT_BADGE_COUNT = 2;
 
 type CardSummaryProps = {
@@ -27,9 +28,8 @@ type CardSummaryProps = {
 
 export const CardSummary = memo(function CardSummary({ card, variant = 'deck' }: CardSummaryProps) {
   const { GradientView } = usePorts();
-  const { height, fontScale } = useWindowDimensions();
   const { isOwnCard, sharedBadges, orderedBadges, unmetPreferences } = useCardComparison(card);
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight(COMPACT_HEIGHT);
   const hasLabels = card.superLikedYou || unmetPreferences.length > 0;
   const compactBadgeCount = hasLabels ? 0 : COMPACT_BADGE_COUNT;
   const shownBadges = isCompact ? orderedBadges.slice(0, compactBadgeCount) : orderedBadges;

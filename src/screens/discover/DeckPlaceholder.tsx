@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
+import { OfflineState } from '../../components/OfflineState';
 import { Skeleton } from '../../components/Skeleton';
 import { radii } from '../../config/theme';
 import type { DeckStatus } from '../../hooks/discover/useDeck';
@@ -27,11 +28,7 @@ export function DeckPlaceholder({ status, onRetry }: DeckPlaceholderProps) {
       {status.type === 'noLivePhoto' && <NewPhotoPrompt />}
       {status.type === 'exhausted' && <NoOneNearby />}
       {status.type === 'offline' && (
-        <EmptyState
-          icon="cloud-sun"
-          title="You’re offline"
-          text="More people will appear as soon as you’re back online."
-        />
+        <OfflineState text="More people will appear as soon as you’re back online." />
       )}
       {status.type === 'failed' && (
         <ErrorState message={describeRefusal(status.refusal)} onRetry={onRetry} />

@@ -3,11 +3,12 @@ import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../config/theme';
 import { useSwipeQueue } from '../../hooks/discover/useSwipeQueue';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatCount } from '../../utils/formatCount';
 
 export function SwipeQueuePill() {
   const isOnline = useIsOnline();
   const { queuedCount, isStalled } = useSwipeQueue();
-  const swipes = `${queuedCount} ${queuedCount === 1 ? 'swipe' : 'swipes'}`;
+  const swipes = formatCount(queuedCount, 'swipe');
 
   if (!isOnline) {
     const detail = queuedCount === 0 ? 'swipes will send later' : `${swipes} waiting`;

@@ -1,5 +1,6 @@
 import type { PreferenceName } from '@daylit/domain/discovery/preferences';
 import type { SwipeKind } from '@daylit/domain/model/matching';
+import { formatCount } from '../../utils/formatCount';
 
 export const SWIPE_LABELS: Record<SwipeKind, string> = {
   pass: 'Pass',
@@ -19,5 +20,5 @@ export function describeUnmetPreferences(names: readonly PreferenceName[]): stri
 }
 
 export function describeSharedBadgeCount(count: number): string {
-  return `${count} ${count === 1 ? 'badge' : 'badges'} in common`;
+  return `${formatCount(count, 'badge')} in common`;
 }

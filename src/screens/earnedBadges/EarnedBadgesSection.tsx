@@ -37,9 +37,9 @@ export function EarnedBadgesSection() {
   const levels = useEarnedLevels();
   const isSubscriber = useIsSubscriber();
   const now = useServerTime();
-  const { data: progress, reload } = useOperationQuery('getBadgeProgress', {});
+  const { data: progress, reloadData } = useOperationQuery('getBadgeProgress', {});
   const [openType, setOpenType] = useState<EarnedBadgeType | null>(null);
-  useFocusEffect(reload);
+  useFocusEffect(reloadData);
 
   const getBadge = (type: EarnedBadgeType) =>
     badges?.find((badge) => badge.type === type) ?? createUnearnedBadge(user.id, type);

@@ -22,12 +22,12 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
   const { GradientView } = usePorts();
   const now = useServerTime();
   const [photo] = card.photos;
-  const whereabouts = card.isVisiting ? 'Visiting' : `${card.distanceKm} km away`;
+  const locationText = card.isVisiting ? 'Visiting' : `${card.distanceKm} km away`;
 
   return (
     <View style={[styles.tile, card.superLikedYou && styles.superLikeTile]}>
       <Touchable
-        label={`${card.name}, ${card.age}, ${whereabouts}${card.superLikedYou ? ', super liked you' : ''}`}
+        label={`${card.name}, ${card.age}, ${locationText}${card.superLikedYou ? ', super liked you' : ''}`}
         onPress={() => navigation.navigate('ProfileView', { userId: card.id, card })}
         style={styles.photo}
       >
@@ -50,7 +50,7 @@ export function LikerTile({ card, onSwipe }: LikerTileProps) {
             {card.superLikedYou && <Icon name="star" size={14} tone="superLike" />}
           </View>
           <AppText variant="caption" numberOfLines={1}>
-            {card.superLikedYou ? 'Super liked you' : whereabouts}
+            {card.superLikedYou ? 'Super liked you' : locationText}
           </AppText>
         </GradientView>
       </Touchable>

@@ -20,12 +20,12 @@ const BLUR_RADIUS = 14;
 export function LockedLikes() {
   const navigation = useRootNavigation();
   const { BlurView } = usePorts();
-  const { count, label, isLoaded, refusal, isFetching, reload } = useLikedYouCount();
+  const { count, label, isLoaded, refusal, isFetching, reloadData } = useLikedYouCount();
   const openPaywall = () => navigation.navigate('Paywall', { perk: 'likedYou' });
 
   if (!isLoaded) {
     if (!refusal) return <LoadingState />;
-    return <ErrorState message={describeRefusal(refusal)} onRetry={reload} busy={isFetching} />;
+    return <ErrorState message={describeRefusal(refusal)} onRetry={reloadData} busy={isFetching} />;
   }
 
   // Tiles beyond the count are dimmed, so the grid never suggests more likes than there are.

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { OfflineState } from '../../components/OfflineState';
 import { Skeleton } from '../../components/Skeleton';
 import { radii, sizes, spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -21,9 +22,7 @@ export function ChatsPlaceholder({
   const isOnline = useIsOnline();
 
   if (isLoading && !isOnline) {
-    return (
-      <EmptyState icon="wifi" title="You’re offline" text="Your matches load when you reconnect." />
-    );
+    return <OfflineState text="Your matches load when you reconnect." />;
   }
   if (isLoading) return <ChatsSkeleton />;
   if (hasNewMatches) {

@@ -15,7 +15,7 @@ import { NewMatchesRow } from './NewMatchesRow';
 type ChatsSectionProps = { onOpenDiscover: () => void };
 
 export function ChatsSection({ onOpenDiscover }: ChatsSectionProps) {
-  const { newMatches, chats, isLoading, hasMore, hasPeerError, reloadPeers, loadMore } =
+  const { newMatches, chats, isLoading, hasMore, hasPeerError, reloadPeers, loadMoreMatches } =
     useConversationList();
   const { tabBarInset } = useBottomInsets();
   const isOnline = useIsOnline();
@@ -37,7 +37,7 @@ export function ChatsSection({ onOpenDiscover }: ChatsSectionProps) {
         <PushPrompt text="Want to know when a match writes to you?" />
       )}
       {newMatches.length > 0 && (
-        <NewMatchesRow conversations={newMatches} onEndReached={() => loadMore('new')} />
+        <NewMatchesRow conversations={newMatches} onEndReached={() => loadMoreMatches('new')} />
       )}
       {chats.length > 0 && <SectionHeader title="Messages" />}
     </View>
@@ -61,10 +61,10 @@ export function ChatsSection({ onOpenDiscover }: ChatsSectionProps) {
       ListFooterComponent={
         // A page of only new matches adds no row, so reaching the end cannot always load the next.
         hasMore && isOnline ? (
-          <Button label="Show older chats" variant="link" onPress={() => loadMore('all')} />
+          <Button label="Show older chats" variant="link" onPress={() => loadMoreMatches('all')} />
         ) : null
       }
-      onEndReached={() => loadMore('all')}
+      onEndReached={() => loadMoreMatches('all')}
       onEndReachedThreshold={0.5}
       indicatorStyle="white"
       contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}

@@ -1,6 +1,6 @@
+import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import { getPhotoExpiry, getRecoveryDeadline, isPhotoLive } from '@daylit/domain/photos/photoLife';
 import { formatPhotoDate } from '@daylit/domain/photos/photoText';
-import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import type { ComponentProps } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { useImageEdits, useOwnPhotos, type OwnPhoto } from '../../hooks/photos/useOwnImages';
@@ -10,7 +10,7 @@ import { listMoveActions } from './moveActions';
 
 const DELETE_QUESTION = {
   title: 'Delete this photo?',
-  message: 'A deleted photo cannot be recovered.',
+  message: 'A deleted photo can’t be recovered.',
 };
 const DELETE_LAST_QUESTION = {
   title: 'Delete your last photo?',

@@ -52,7 +52,7 @@ export function ProlongSheet({ operation, photo, visible, onClose }: ProlongShee
   const openStore = useOpenStore();
   const { livePhotos, now } = useOwnPhotos();
   const creditCount = useAccountDocument('balance')?.[powerUp] ?? 0;
-  const { run, isPending } = useOperation(operation);
+  const { runOperation, isPending } = useOperation(operation);
   const [refusal, setRefusal] = useState<RefusalData | null>(null);
 
   const isRecovery = operation === 'recoverPhoto';
@@ -69,7 +69,7 @@ export function ProlongSheet({ operation, photo, visible, onClose }: ProlongShee
 
   async function prolongPhoto() {
     setRefusal(null);
-    const outcome = await run({ photoId: photo.id });
+    const outcome = await runOperation({ photoId: photo.id });
     if (!outcome.ok) return setRefusal(outcome.refusal);
     showToast(
       `It stays on your profile until ${formatPhotoDate(outcome.result.expiresAt)}.`,

@@ -51,7 +51,8 @@ export function ProfileViewScreen({ navigation, route }: RootScreenProps<'Profil
       );
     if (!profile.refusal || profile.isFetching) return <LoadingState />;
     const message = describeRefusal(profile.refusal);
-    if (!profile.isUnavailable) return <ErrorState message={message} onRetry={profile.reload} />;
+    if (!profile.isUnavailable)
+      return <ErrorState message={message} onRetry={profile.reloadData} />;
     return (
       <EmptyState
         icon="user-slash"

@@ -1,6 +1,5 @@
 import { describeRefusal } from '@daylit/domain/contract/refusalMessages';
 import type { BlockedMember } from '@daylit/domain/contract/safety';
-import { format } from 'date-fns/format';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -18,6 +17,7 @@ import { useBottomInsets } from '../../hooks/useBottomInsets';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToast } from '../../hooks/useToast';
+import { formatShortDate } from '../../utils/formatDate';
 
 export function BlockedMembersScreen() {
   const navigation = useRootNavigation();
@@ -43,7 +43,7 @@ export function BlockedMembersScreen() {
       <Panel divided>
         <ListRow
           title={member.name}
-          subtitle={`Since ${format(member.blockedAt, 'd MMM yyyy')}`}
+          subtitle={`Since ${formatShortDate(member.blockedAt)}`}
           right={
             <Button
               label="Unblock"

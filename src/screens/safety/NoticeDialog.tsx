@@ -1,11 +1,11 @@
 import type { Announcement } from '@daylit/domain/model/safety';
-import { format } from 'date-fns/format';
 import { noop } from 'es-toolkit';
 import { AlertDialog } from '../../components/AlertDialog';
 import { AppText, type Tone } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { usePendingNotice } from '../../hooks/safety/useNotices';
 import { usePorts } from '../../hooks/usePorts';
+import { formatDayAndMonth } from '../../utils/formatDate';
 import { ReasonPanel } from './ReasonPanel';
 
 interface NoticeText {
@@ -46,7 +46,7 @@ function describeNotice(notice: Announcement): NoticeText {
         icon: 'shield-heart',
         tone: 'success',
         title: 'Your report was reviewed',
-        message: `A moderator looked at your report from ${format(notice.reportedAt, 'd MMMM')} ${outcome}`,
+        message: `A moderator looked at your report from ${formatDayAndMonth(notice.reportedAt)} ${outcome}`,
       };
     }
   }

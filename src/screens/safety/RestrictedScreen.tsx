@@ -1,5 +1,4 @@
 import type { Restriction } from '@daylit/domain/model/safety';
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconDisc } from '../../components/IconDisc';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { spacing } from '../../config/theme';
 import { useRestriction } from '../../hooks/safety/useNotices';
 import { useOwnUser } from '../../hooks/useAccount';
+import { formatClockTime, formatDayAndMonth } from '../../utils/formatDate';
 import { AccountActionsPanel } from '../settings/AccountActionsPanel';
 import { DocumentRow } from '../settings/DocumentRow';
 import { SupportRow } from '../settings/SupportRow';
@@ -16,7 +16,8 @@ import { ReasonPanel } from './ReasonPanel';
 function describeSuspension(restriction: Restriction | undefined): string {
   const effects = 'your profile is hidden and you can’t send messages. Your matches are kept.';
   if (restriction?.kind !== 'suspension') return `For now, ${effects}`;
-  return `It ends on ${format(restriction.endsAt, "d MMMM 'at' HH:mm")}. Until then, ${effects}`;
+  const { endsAt } = restriction;
+  return `It ends on ${formatDayAndMonth(endsAt)} at ${formatClockTime(endsAt)}. Until then, ${effects}`;
 }
 
 export function RestrictedScreen() {

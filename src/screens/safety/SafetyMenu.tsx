@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
-import { useBlockMember } from '../../hooks/safety/useBlockMember';
+import { useBlockAction } from '../../hooks/safety/useBlockAction';
 import { ReportSheet } from './ReportSheet';
 
 type SafetyMenuProps = {
@@ -14,12 +14,8 @@ type SafetyMenuProps = {
 
 /** Keep it mounted after `onClose`, because the report sheet opens as the menu closes. */
 export function SafetyMenu({ visible, onClose, userId, name, onRemoved }: SafetyMenuProps) {
-  const blockMember = useBlockMember();
+  const blockAction = useBlockAction(userId, name, onRemoved);
   const [isReporting, setIsReporting] = useState(false);
-
-  async function requestBlock() {
-    if (await blockMember({ userId, name })) onRemoved?.();
-  }
 
   return (
     <>
@@ -35,12 +31,7 @@ export function SafetyMenu({ visible, onClose, userId, name, onRemoved }: Safety
             danger: true,
             onPress: () => setIsReporting(true),
           },
-          {
-            label: 'Block',
-            subtitle: 'You won’t see each other on Daylit',
-            icon: 'ban',
-            onPress: () => void requestBlock(),
-          },
+          blockAction,
         ]}
       />
       <ReportSheet

@@ -1,14 +1,21 @@
+import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { ExportDataRow } from './ExportDataRow';
 
-export function AccountActionsPanel() {
+type AccountActionsPanelProps = {
+  /** Rows to show first. */
+  children?: ReactNode;
+};
+
+export function AccountActionsPanel({ children }: AccountActionsPanelProps) {
   const navigation = useRootNavigation();
   const signOut = useSignOut();
   return (
     <Panel divided>
+      {children}
       <ExportDataRow />
       <ListRow
         icon="arrow-right-from-bracket"

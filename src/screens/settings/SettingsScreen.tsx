@@ -8,20 +8,18 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Wordmark } from '../../components/Wordmark';
 import { spacing } from '../../config/theme';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useIsSubscriber, useOwnUser } from '../../hooks/useAccount';
 import { usePorts } from '../../hooks/usePorts';
 import type { RootScreenProps } from '../../navigation/routeParams';
 import { IncognitoRow } from '../paywall/IncognitoRow';
+import { AccountActionsPanel } from './AccountActionsPanel';
 import { DocumentRow } from './DocumentRow';
-import { ExportDataRow } from './ExportDataRow';
 import { SupportRow } from './SupportRow';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { appInfo, push, passkeys } = usePorts();
   const { cityName } = useOwnUser();
   const isSubscriber = useIsSubscriber();
-  const signOut = useSignOut();
 
   return (
     <Screen
@@ -64,24 +62,14 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         <DocumentRow documentId="safetyTips" />
         <SupportRow title="Contact support" />
       </SettingsGroup>
-      <SettingsGroup title="Account">
-        {passkeys && (
-          <ListRow icon="key" title="Passkeys" onPress={() => navigation.navigate('Passkeys')} />
-        )}
-        <ExportDataRow />
-        <ListRow
-          icon="arrow-right-from-bracket"
-          title="Sign out"
-          chevron={false}
-          onPress={() => void signOut()}
-        />
-        <ListRow
-          icon="trash-can"
-          title="Delete account"
-          danger
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </SettingsGroup>
+      <View style={styles.group}>
+        <SectionHeader title="Account" />
+        <AccountActionsPanel>
+          {passkeys && (
+            <ListRow icon="key" title="Passkeys" onPress={() => navigation.navigate('Passkeys')} />
+          )}
+        </AccountActionsPanel>
+      </View>
       <SettingsGroup title="Legal">
         <DocumentRow documentId="terms" />
         <DocumentRow documentId="privacy" />

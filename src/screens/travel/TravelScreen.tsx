@@ -26,11 +26,11 @@ export function TravelScreen({ navigation }: RootScreenProps<'Travel'>) {
   const switches = usePerkSwitches();
   const requirePlus = usePlusGate();
   const showToast = useToast();
-  const { run, isPending } = useOperation('startTravel');
+  const { runOperation, isPending } = useOperation('startTravel');
   const isBusy = isPending || switches.isPending;
 
   async function startTravel(city: Destination) {
-    const outcome = await run({ cityId: city.id });
+    const outcome = await runOperation({ cityId: city.id });
     if (!outcome.ok) return showToast(describeRefusal(outcome.refusal), 'error');
     showToast(`Welcome to ${city.name}`, 'success');
     if (navigation.isFocused()) navigation.goBack();

@@ -4,6 +4,7 @@ import { isPhotoLive } from '@daylit/domain/photos/photoLife';
 import type { RefusalData } from '@daylit/domain/refusal';
 import { MINUTE_MS } from '@daylit/domain/time';
 import { difference, isEqual, union } from 'es-toolkit';
+import { getBackoffMs } from '../../utils/getBackoffMs';
 import { getServerTime } from '../slices/clockSlice';
 import { deckReceived } from '../slices/deckSlice';
 import type { AppStore, RootState } from '../storeTypes';
@@ -13,8 +14,6 @@ import type { DeckLoadMode } from './mergeCards';
 
 const REFILL_CARD_COUNT = 12;
 const STALE_AFTER_MS = 2 * MINUTE_MS;
-const BASE_BACKOFF_MS = 500;
-const MAX_BACKOFF_MS = 30_000;
 
 interface DeckLoaderOptions {
   fetchCards: (excludedIds: string[]) => Promise<MemberCard[]>;
@@ -76,9 +75,8 @@ export function startDeckLoader(store: AppStore, { fetchCards, onSettled }: Deck
 
   /** The failed request stays active until the retry, so only new settings skip the backoff. */
   function scheduleRetry(refusal: RefusalData) {
-    const backoffMs = refusal.retryAfterMs ?? BASE_BACKOFF_MS * 2 ** failureCount;
     failureCount += 1;
-    retryTimer = setTimeout(restartRequest, Math.min(backoffMs, MAX_BACKOFF_MS));
+    retryTimer = setTimeout(restartRequest, getBackoffMs(failureCount, refusal.retryAfterMs));
     onSettled(refusal);
   }
 

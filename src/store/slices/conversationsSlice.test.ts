@@ -92,3 +92,8 @@ describe('the unread dot', () => {
     expect(listConversations(listAction, ...markerActions)).toMatchObject([{ isUnread: false }]);
   });
 });
+
+it('lists a new match with a member who was blocked and unblocked', () => {
+  const unblockAction = outboxItemDelivered({ type: 'unblockMember', input: { userId: 'maya' } });
+  expect(listConversations(removalAction, unblockAction, listAction)).toHaveLength(1);
+});

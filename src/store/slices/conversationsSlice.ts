@@ -22,7 +22,7 @@ interface LatestPage {
 }
 
 /** Every record is keyed by match id. */
-interface ConversationsState {
+export interface ConversationsState {
   lists: Partial<Record<MatchListName, MatchList>>;
   peers: Partial<Record<string, MatchPeer & { fetchedAt: number }>>;
   hasPeerLoadFailed: boolean;
@@ -72,6 +72,10 @@ function dropUnlistedConversations(state: ConversationsState) {
   state.removedPeerIds = state.removedPeerIds.filter((peerId) =>
     matches.some((match) => match.userIds.includes(peerId)),
   );
+}
+
+function restorePeer(state: ConversationsState, peerId: string) {
+  state.removedPeerIds = without(state.removedPeerIds, peerId);
 }
 
 export const conversationsSlice = createSlice({
@@ -124,6 +128,8 @@ export const conversationsSlice = createSlice({
   },
   extraReducers(builder) {
     builder.addCase(outboxItemDelivered, (state, { payload: item }) => {
+      // Otherwise a later match with the same member would stay hidden.
+      if (item.type === 'unblockMember') restorePeer(state, item.input.userId);
       if (!isMessageItem(item)) return;
       const isInPage = state.cachedPages.some((page) =>
         page.messages.some((message) => message.id === item.id),
@@ -134,7 +140,7 @@ export const conversationsSlice = createSlice({
       if (isMessageItem(item)) {
         state.settledItems.push({ ...item, delivery: { status: 'failed', refusal: item.refusal } });
       } else if (item.type === 'unmatchMember' || item.type === 'blockMember') {
-        state.removedPeerIds = without(state.removedPeerIds, item.input.userId);
+        restorePeer(state, item.input.userId);
       }
     });
     builder.addCase(memberRemoved, (state, { payload: { userId } }) => {

@@ -1,6 +1,6 @@
 import type { OwnImageKind } from '@daylit/domain/contract/photos';
 import { sortImagesByIds } from '@daylit/domain/photos/imageOrder';
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { OutboxRequest } from '../outbox/outboxItem';
 import type { RootState } from '../storeTypes';
@@ -12,11 +12,13 @@ type ImageEdit = Extract<OutboxRequest, { type: 'reorderImages' | 'deleteOwnImag
 interface ImagesState {
   /** Edits that the server has acknowledged, kept until the snapshot that contains them arrives. */
   deliveredEdits: ImageEdit[];
+  /** Gallery uploads that are waiting, being sent or have failed. */
+  unsentUploadCount: number;
 }
 
-const initialState: ImagesState = { deliveredEdits: [] };
+const initialState: ImagesState = { deliveredEdits: [], unsentUploadCount: 0 };
 
-export function isImageEdit<Request extends OutboxRequest>(
+function isImageEdit<Request extends OutboxRequest>(
   request: Request,
 ): request is Request & ImageEdit {
   return request.type === 'reorderImages' || request.type === 'deleteOwnImage';
@@ -25,7 +27,11 @@ export function isImageEdit<Request extends OutboxRequest>(
 export const imagesSlice = createSlice({
   name: 'images',
   initialState,
-  reducers: {},
+  reducers: {
+    unsentUploadsCounted(state, action: PayloadAction<number>) {
+      state.unsentUploadCount = action.payload;
+    },
+  },
   extraReducers(builder) {
     builder.addCase(outboxItemDelivered, (state, { payload }) => {
       if (isImageEdit(payload)) state.deliveredEdits.push(payload);
@@ -36,6 +42,8 @@ export const imagesSlice = createSlice({
     });
   },
 });
+
+export const { unsentUploadsCounted } = imagesSlice.actions;
 
 const selectImageEdits = createSelector(
   [(state: RootState) => state.images.deliveredEdits, (state: RootState) => state.outbox.items],

@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { gradients } from '../../../src/config/theme';
 import { BlurView } from '../../../src/phone/BlurView';
@@ -14,6 +15,11 @@ test.each([
     start: { x: 0, y: 0 },
     end,
   });
+});
+
+test('padding does not reach the native gradient', () => {
+  render(<GradientView colors={gradients.accent} direction="vertical" style={{ padding: 16 }} />);
+  expect(screen.UNSAFE_getByType(LinearGradient).props.style).toBe(StyleSheet.absoluteFill);
 });
 
 test("a blur accepts a radius above Android's limit of 25", () => {

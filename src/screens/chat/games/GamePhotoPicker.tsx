@@ -26,7 +26,10 @@ export function GamePhotoPicker({ selectedId, onSelect }: GamePhotoPickerProps) 
       <Banner
         icon="camera"
         text="This game needs one of your photos."
-        action={{ label: 'Take a photo', onPress: () => navigation.navigate('Camera') }}
+        action={{
+          label: 'Take a photo',
+          onPress: () => navigation.navigate('Camera', { returnsToCaller: true }),
+        }}
       />
     );
   }

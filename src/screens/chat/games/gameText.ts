@@ -1,6 +1,7 @@
 import { countEqualChoices, type GameCost } from '@daylit/domain/chat/games';
 import type { GameMessage, GameType } from '@daylit/domain/model/messages';
 import type { IconName } from '../../../components/Icon';
+import { formatCount } from '../../../utils/formatCount';
 
 export interface GameViewer {
   isSender: boolean;
@@ -34,8 +35,7 @@ export const GAME_DISPLAY: Record<GameType, { icon: IconName; summary: string; t
 };
 
 export function describeCreditCount(creditCount: number): string {
-  if (creditCount === 0) return 'no game credits';
-  return creditCount === 1 ? '1 game credit' : `${creditCount} game credits`;
+  return creditCount === 0 ? 'no game credits' : formatCount(creditCount, 'game credit');
 }
 
 export function describeGameCost(cost: GameCost, creditCount: number): string {

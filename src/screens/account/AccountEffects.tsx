@@ -1,6 +1,0 @@
-import { useVisitReporting } from '../../hooks/account/useVisitReporting';
-
-export function AccountEffects() {
-  useVisitReporting();
-  return null;
-}

@@ -1,8 +1,0 @@
-import { useImageEditRefusalToast } from '../../hooks/photos/useImageEditRefusalToast';
-import { useMatchImageCleanup } from '../../hooks/photos/useMatchImageCleanup';
-
-export function PhotoEffects() {
-  useImageEditRefusalToast();
-  useMatchImageCleanup();
-  return null;
-}
