@@ -10,8 +10,7 @@ const ESM_PACKAGES = [
   'react-redux',
 ].join('|');
 /** Published with Flow, TypeScript or worklets that need the Babel plugin. */
-const BABEL_PACKAGES =
-  '@?react-native(?!-(screens|svg)/lib|-gesture-handler/lib)[^/]*|@?expo[^/]*|@invertase|@notifee';
+const BABEL_PACKAGES = '@?react-native(?!-(screens|svg)/lib)[^/]*|@?expo[^/]*|@invertase|@notifee';
 
 function createProject(platform) {
   return {

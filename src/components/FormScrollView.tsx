@@ -1,5 +1,11 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  type HostInstance,
+  type ScrollViewProps,
+} from 'react-native';
 import { spacing } from '../config/theme';
 
 /** Leaves room for the hint or error below a field. */
@@ -17,15 +23,14 @@ export function FormScrollView({ ref, ...scrollProps }: FormScrollViewProps) {
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const container = scrollRef.current?.getNativeScrollRef();
-      if (!container) return;
+      // The declared return type omits null.
+      const input = TextInput.State.currentlyFocusedInput() as HostInstance | null;
+      if (!container || !input) return;
       // The callback runs only for a descendant of `container`, and `top` ignores the scroll offset.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        container,
-        (_left, top, _width, height) => {
-          const minOffset = Math.min(top, top + height + FIELD_MARGIN - heightRef.current);
-          if (offsetRef.current < minOffset) scrollRef.current?.scrollTo({ y: minOffset });
-        },
-      );
+      input.measureLayout(container, (_left, top, _width, height) => {
+        const minOffset = Math.min(top, top + height + FIELD_MARGIN - heightRef.current);
+        if (offsetRef.current < minOffset) scrollRef.current?.scrollTo({ y: minOffset });
+      });
     });
     return () => subscription.remove();
   }, [scrollRef]);

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { createMatchFixture, createTextFixture } from '../../../test/fixtures/conversations';
+import { conversationsSlice } from '../slices/conversationsSlice';
 import { trimConversations } from './trimConversations';
 
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
