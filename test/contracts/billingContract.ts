@@ -1,5 +1,5 @@
 import { PACKS, PLANS } from '@daylit/domain/billing/products';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Billing, PurchaseResult, StoreTransaction } from '../../src/services/billingPort';
 import { DELIVERY_POLL_OPTIONS } from './delivery';
 
@@ -28,7 +28,7 @@ function recordTransactions(billing: Billing) {
 
 export function describeBillingContract(name: string, harness: BillingHarness) {
   describe(`Billing contract: ${name}`, () => {
-    it('prices every product of the catalog', async () => {
+    test('prices every product of the catalog', async () => {
       const products = await harness.createBilling('purchased').getProducts();
       const pricedIds = products
         .filter(({ displayPrice, priceMicros }) => /\d/.test(displayPrice) && priceMicros > 0)
@@ -36,7 +36,7 @@ export function describeBillingContract(name: string, harness: BillingHarness) {
       expect(pricedIds.sort()).toEqual([...PLANS, ...PACKS].map(({ id }) => id).sort());
     });
 
-    it.each(['failed', 'cancelled', 'pending'] as const)(
+    test.each(['failed', 'cancelled', 'pending'] as const)(
       'resolves a %s payment without a transaction',
       async (status) => {
         const billing = harness.createBilling(status);
@@ -45,7 +45,7 @@ export function describeBillingContract(name: string, harness: BillingHarness) {
       },
     );
 
-    it('emits only unfinished transactions to a new listener', async () => {
+    test('emits only unfinished transactions to a new listener', async () => {
       const billing = harness.createBilling('purchased');
       await billing.finishTransaction((await purchaseProduct(billing, PLAN_ID)).transactionId);
       await purchaseProduct(billing, PACK_ID);
@@ -53,7 +53,7 @@ export function describeBillingContract(name: string, harness: BillingHarness) {
       await expect.poll(listProductIds, DELIVERY_POLL_OPTIONS).toEqual([PACK_ID]);
     });
 
-    it('emits a pending payment once it is approved', async () => {
+    test('emits a pending payment once it is approved', async () => {
       const billing = harness.createBilling('pending');
       const { listProductIds } = recordTransactions(billing);
       await billing.purchase(PACK_ID, BUYER_ID);
@@ -61,7 +61,7 @@ export function describeBillingContract(name: string, harness: BillingHarness) {
       await expect.poll(listProductIds, DELIVERY_POLL_OPTIONS).toEqual([PACK_ID]);
     });
 
-    it('emits nothing to a listener that has unsubscribed', async () => {
+    test('emits nothing to a listener that has unsubscribed', async () => {
       const billing = harness.createBilling('purchased');
       await purchaseProduct(billing, PACK_ID);
       const removed = recordTransactions(billing);
@@ -71,7 +71,7 @@ export function describeBillingContract(name: string, harness: BillingHarness) {
       expect(removed.listProductIds()).toEqual([]);
     });
 
-    it('restores a finished subscription and no pack', async () => {
+    test('restores a finished subscription and no pack', async () => {
       const billing = harness.createBilling('purchased');
       for (const productId of [PLAN_ID, PACK_ID]) {
         await billing.finishTransaction((await purchaseProduct(billing, productId)).transactionId);

@@ -1,5 +1,5 @@
 import type { BillingVerifier } from '@daylit/functions/ports';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { StoreTransaction } from '../../src/services/billingPort';
 import {
   BUYER_ID,
@@ -24,7 +24,7 @@ export function describeBillingVerifierContract(name: string, harness: VerifierH
     purchaseProduct(harness.createBilling('purchased'), productId);
 
   describe(`BillingVerifier contract: ${name}`, () => {
-    it('reads the buyer, product and transaction of a pack', async () => {
+    test('reads the buyer, product and transaction of a pack', async () => {
       const { transactionId, signedPayload } = await createTransaction(PACK_ID);
       expect(await verifier.verifyEvent(signedPayload)).toEqual({
         type: 'purchase',
@@ -37,7 +37,7 @@ export function describeBillingVerifierContract(name: string, harness: VerifierH
       });
     });
 
-    it('reads a renewal as a new payment for a later period of the same subscription', async () => {
+    test('reads a renewal as a new payment for a later period of the same subscription', async () => {
       const transaction = await createTransaction(PLAN_ID);
       const purchase = await verifier.verifyEvent(transaction.signedPayload);
       const renewal = await verifier.verifyEvent(await captureWebhookBody(transaction, 'renew'));
@@ -49,7 +49,7 @@ export function describeBillingVerifierContract(name: string, harness: VerifierH
       expect(renewal?.expiresAt).toBeGreaterThan(purchase?.expiresAt ?? Infinity);
     });
 
-    it.each([
+    test.each([
       ['cancellation', 'cancel'],
       ['expiry', 'lapse'],
       ['refund', 'refund'],
@@ -60,14 +60,14 @@ export function describeBillingVerifierContract(name: string, harness: VerifierH
       expect(event).toEqual({ ...purchase, type, occurredAt: expect.any(Number) });
     });
 
-    it('returns null for a payload with one character changed', async () => {
+    test('returns null for a payload with one character changed', async () => {
       const characters = [...(await createTransaction(PACK_ID)).signedPayload];
       const index = Math.floor(characters.length / 2);
       characters[index] = characters[index] === 'A' ? 'B' : 'A';
       expect(await verifier.verifyEvent(characters.join(''))).toBeNull();
     });
 
-    it.each(['', '{}', 'not.a.payload'])('returns null for the payload "%s"', async (payload) => {
+    test.each(['', '{}', 'not.a.payload'])('returns null for the payload "%s"', async (payload) => {
       expect(await verifier.verifyEvent(payload)).toBeNull();
     });
   });

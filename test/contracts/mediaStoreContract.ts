@@ -1,7 +1,7 @@
 import { PHOTO_LIMITS } from '@daylit/domain/limits/photos';
 import type { MediaStore } from '@daylit/functions/ports';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 interface MediaStoreHarness {
   mediaStore: MediaStore;
@@ -22,46 +22,46 @@ export function describeMediaStoreContract(name: string, harness: MediaStoreHarn
   const isReadable = async (url: string | URL) => (await fetch(url)).ok;
 
   describe(`MediaStore contract: ${name}`, () => {
-    it('serves the stored bytes at the signed URL', async () => {
+    test('serves the stored bytes at the signed URL', async () => {
       const { url, bytes } = await putRandomFile();
       expect(await fetchBytes(url)).toEqual(bytes);
     });
 
-    it('serves the stored content type', async () => {
+    test('serves the stored content type', async () => {
       const { url } = await putRandomFile();
       expect((await fetch(url)).headers.get('content-type')).toBe('image/jpeg');
     });
 
-    it('overwrites an existing path', async () => {
+    test('overwrites an existing path', async () => {
       const { path } = await putRandomFile();
       const { url, bytes } = await putRandomFile(path);
       expect(await fetchBytes(url)).toEqual(bytes);
     });
 
-    it('rejects a URL without its signature', async () => {
+    test('rejects a URL without its signature', async () => {
       const { origin, pathname } = new URL((await putRandomFile()).url);
       expect(await isReadable(origin + pathname)).toBe(false);
     });
 
-    it('rejects the signature of another file', async () => {
+    test('rejects the signature of another file', async () => {
       const url = new URL((await putRandomFile()).url);
       url.search = new URL((await putRandomFile()).url).search;
       expect(await isReadable(url)).toBe(false);
     });
 
-    it('rejects an expired URL', { timeout: 2 * PHOTO_LIMITS.linkLifetimeMs }, async () => {
+    test('rejects an expired URL', { timeout: 2 * PHOTO_LIMITS.linkLifetimeMs }, async () => {
       const { url } = await putRandomFile();
       await advanceTime(PHOTO_LIMITS.linkLifetimeMs + 1000);
       expect(await isReadable(url)).toBe(false);
     });
 
-    it('stops serving a removed file', async () => {
+    test('stops serving a removed file', async () => {
       const { path, url } = await putRandomFile();
       await mediaStore.remove(path);
       expect(await isReadable(url)).toBe(false);
     });
 
-    it('removes a missing path without an error', async () => {
+    test('removes a missing path without an error', async () => {
       await expect(mediaStore.remove(`contract/${randomUUID()}`)).resolves.toBeUndefined();
     });
   });

@@ -1,6 +1,6 @@
 import type { PushMessage } from '@daylit/domain/push';
 import type { PushSender } from '@daylit/functions/ports';
-import { assert, describe, expect, it, onTestFinished } from 'vitest';
+import { assert, describe, expect, onTestFinished, test } from 'vitest';
 import type { Push } from '../../src/services/ports';
 import { createPushMessage, DELIVERY_POLL_OPTIONS } from './delivery';
 
@@ -28,17 +28,17 @@ export function describePushContract(name: string, { createPush, pushSender }: P
   }
 
   describe(`Push contract: ${name}`, () => {
-    it('has no token before permission is requested', async () => {
+    test('has no token before permission is requested', async () => {
       expect(await createPush('granted').getToken()).toBeNull();
     });
 
-    it('has no token after permission is denied', async () => {
+    test('has no token after permission is denied', async () => {
       const push = createPush('denied');
       expect(await push.requestPermission()).toBe('denied');
       expect(await push.getToken()).toBeNull();
     });
 
-    it('keeps its token when permission is requested again', async () => {
+    test('keeps its token when permission is requested again', async () => {
       const push = createPush('granted');
       await push.requestPermission();
       const token = await push.getToken();
@@ -47,7 +47,7 @@ export function describePushContract(name: string, { createPush, pushSender }: P
       expect(await push.getToken()).toBe(token);
     });
 
-    it('receives only the messages sent to its own token', async () => {
+    test('receives only the messages sent to its own token', async () => {
       const push = createPush('granted');
       const { messages } = recordMessages(push);
       await registerAndSend(createPush('granted'));
@@ -55,7 +55,7 @@ export function describePushContract(name: string, { createPush, pushSender }: P
       await expect.poll(() => messages, DELIVERY_POLL_OPTIONS).toEqual([ownMessage]);
     });
 
-    it('does not call a listener that has unsubscribed', async () => {
+    test('does not call a listener that has unsubscribed', async () => {
       const push = createPush('granted');
       const unsubscribed = recordMessages(push);
       unsubscribed.unsubscribe();

@@ -1,6 +1,6 @@
 import type { PushMessage } from '@daylit/domain/push';
 import type { PushSender } from '@daylit/functions/ports';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createPushMessage, DELIVERY_POLL_OPTIONS } from './delivery';
 
 interface PushSenderHarness {
@@ -15,17 +15,17 @@ export function describePushSenderContract(name: string, harness: PushSenderHarn
   const { pushSender, validToken, invalidToken, listDeliveredMessages } = harness;
 
   describe(`PushSender contract: ${name}`, () => {
-    it('reports a message to a valid token as sent', async () => {
+    test('reports a message to a valid token as sent', async () => {
       expect(await pushSender.send(validToken, createPushMessage())).toBe('sent');
     });
 
-    it('delivers every field of the message', async () => {
+    test('delivers every field of the message', async () => {
       const message = createPushMessage();
       await pushSender.send(validToken, message);
       await expect.poll(listDeliveredMessages, DELIVERY_POLL_OPTIONS).toContainEqual(message);
     });
 
-    it('reports an invalid token instead of rejecting', async () => {
+    test('reports an invalid token instead of rejecting', async () => {
       expect(await pushSender.send(invalidToken, createPushMessage())).toBe('invalidToken');
     });
   });

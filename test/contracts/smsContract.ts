@@ -1,6 +1,6 @@
 import type { Sms } from '@daylit/functions/ports';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DELIVERY_POLL_OPTIONS } from './delivery';
 
 interface SmsHarness {
@@ -12,7 +12,7 @@ interface SmsHarness {
 
 export function describeSmsContract(name: string, harness: SmsHarness) {
   describe(`Sms contract: ${name}`, () => {
-    it.each([
+    test.each([
       ['ASCII', 'Your code is 204816'],
       ['non-ASCII', 'Olá, 東京 – it’s 204816'],
     ])('delivers %s text unchanged', async (_characterSet, text) => {

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { startUsageCount } from '../../bench/support/firestoreUsage';
 import { createTestServer } from '../support/createTestServer';
 
@@ -15,7 +15,7 @@ function writeItems(count: number) {
 beforeAll(() => writeItems(1001));
 
 describe('the benchmark’s Firestore usage count', () => {
-  it.each([
+  test.each([
     ['a missing document', () => items.doc('missing').get(), 1],
     ['two documents by id', () => firestore.getAll(items.doc('1'), items.doc('2')), 2],
     ['a query with three results', () => items.where('index', '<', 3).get(), 3],
@@ -33,7 +33,7 @@ describe('the benchmark’s Firestore usage count', () => {
     expect(getUsage()).toEqual({ reads: expectedReads, writes: 0 });
   });
 
-  it('bills each write in a batch', async () => {
+  test('bills each write in a batch', async () => {
     const getUsage = startUsageCount();
     await writeItems(3);
     expect(getUsage()).toEqual({ reads: 0, writes: 3 });

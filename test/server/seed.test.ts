@@ -1,6 +1,6 @@
 import { getMatchId } from '@daylit/domain/model/matching';
 import { readQuery } from '@daylit/functions/core/documents';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { LISBON, TOKYO } from '../../dev/seed/cities';
 import { returnsLikes } from '../../dev/seed/memberTraits';
 import { renewSeedPhotos } from '../../dev/seed/renewSeedPhotos';
@@ -20,7 +20,7 @@ async function createPair(recipientOptions) {
 }
 
 describe('reactToSwipe', () => {
-  it.each([
+  test.each([
     {
       title: 'returns a like sent to an illustrated member',
       options: SEED_MEMBER,
@@ -55,7 +55,7 @@ describe('reactToFreshPhoto', () => {
     return { server, userId };
   }
 
-  it('sends a newcomer two likes and a super like, once', async () => {
+  test('sends a newcomer two likes and a super like, once', async () => {
     const { server, userId } = await createNewcomer();
 
     await reactToFreshPhoto(server.context, { userId });
@@ -65,7 +65,7 @@ describe('reactToFreshPhoto', () => {
     expect(swipes.map((swipe) => swipe.kind).sort()).toEqual(['like', 'like', 'super']);
   });
 
-  it('likes a newcomer whose card has not been written yet', async () => {
+  test('likes a newcomer whose card has not been written yet', async () => {
     const { server, userId } = await createNewcomer();
     await server.collections.cards.doc(userId).delete();
 
@@ -76,7 +76,7 @@ describe('reactToFreshPhoto', () => {
 });
 
 describe('reactToMessage', () => {
-  it.each([
+  test.each([
     {
       title: 'replies once for an illustrated member',
       options: SEED_MEMBER,
@@ -96,7 +96,7 @@ describe('reactToMessage', () => {
 });
 
 describe('renewSeedPhotos', () => {
-  it.each([
+  test.each([
     {
       title: 'adds a photo when an illustrated member has no live one',
       options: SEED_MEMBER,

@@ -1,15 +1,15 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTestServer } from '../support/createTestServer';
 
 describe('createTestServer', () => {
-  it('isolates Firestore documents between servers', async () => {
+  test('isolates Firestore documents between servers', async () => {
     const [server, otherServer] = [createTestServer(), createTestServer()];
     const member = await server.createMember();
     expect(await server.readDocument(`users/${member.id}`)).toMatchObject({ id: member.id });
     expect(await otherServer.readDocument(`users/${member.id}`)).toBeUndefined();
   });
 
-  it('isolates Auth accounts between servers', async () => {
+  test('isolates Auth accounts between servers', async () => {
     const [server, otherServer] = [createTestServer(), createTestServer()];
     const account = await server.createAccount();
     expect((await server.auth.getUser(account.id)).email).toBe(account.email);
@@ -18,7 +18,7 @@ describe('createTestServer', () => {
     });
   });
 
-  it('creates a match that both members have acknowledged', async () => {
+  test('creates a match that both members have acknowledged', async () => {
     const server = createTestServer();
     const matchId = await server.createMatch(
       await server.createMember(),

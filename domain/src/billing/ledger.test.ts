@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { LedgerEntry, LedgerEvent } from '../model/billing';
 import type { StoreEventType } from '../storeEvents';
 import { addLedgerEvent, countUnspentCredits, deriveSubscriptionState } from './ledger';
@@ -31,26 +31,29 @@ const purchase = createEvent('purchase', 1, 0);
 const renewal = createEvent('renewal', 2, 29);
 
 describe('deriveSubscriptionState', () => {
-  it('extends the period and keeps the start on a renewal', () => {
+  test('extends the period and keeps the start on a renewal', () => {
     expect(deriveState(purchase, renewal)).toMatchObject({ startedAt: 0, expiresAt: 60 });
   });
 
-  it('keeps the paid period after a cancellation', () => {
+  test('keeps the paid period after a cancellation', () => {
     const state = deriveState(purchase, createEvent('cancellation', 1, 5));
     expect(state).toMatchObject({ subscribed: true, expiresAt: 30, willRenew: false });
   });
 
-  it('renews again after a cancellation is withdrawn', () => {
+  test('renews again after a cancellation is withdrawn', () => {
     const events = [purchase, createEvent('cancellation', 1, 5), createEvent('renewal', 1, 6)];
     expect(deriveState(...events).willRenew).toBe(true);
   });
 
-  it.each(['expiry', 'refund'] as const)('ends the subscription at the time of its %s', (type) => {
-    const state = deriveState(purchase, createEvent(type, 1, 5));
-    expect(state).toMatchObject({ subscribed: false, expiresAt: 5 });
-  });
+  test.each(['expiry', 'refund'] as const)(
+    'ends the subscription at the time of its %s',
+    (type) => {
+      const state = deriveState(purchase, createEvent(type, 1, 5));
+      expect(state).toMatchObject({ subscribed: false, expiresAt: 5 });
+    },
+  );
 
-  it.each(['cancellation', 'expiry', 'refund'] as const)(
+  test.each(['cancellation', 'expiry', 'refund'] as const)(
     'keeps a renewal after a later %s of the previous period',
     (type) => {
       const state = deriveState(purchase, renewal, createEvent(type, 1, 40));
@@ -58,12 +61,12 @@ describe('deriveSubscriptionState', () => {
     },
   );
 
-  it('keeps a payment refunded after a later cancellation', () => {
+  test('keeps a payment refunded after a later cancellation', () => {
     const events = [purchase, createEvent('refund', 1, 5), createEvent('cancellation', 1, 6)];
     expect(deriveState(...events).subscribed).toBe(false);
   });
 
-  it('prefers a running subscription to a longer one that was refunded', () => {
+  test('prefers a running subscription to a longer one that was refunded', () => {
     const entries = [
       createSubscription([purchase]),
       createSubscription([createEvent('refund', 12, 5)]),
@@ -71,7 +74,7 @@ describe('deriveSubscriptionState', () => {
     expect(deriveSubscriptionState(entries)).toMatchObject({ subscribed: true, expiresAt: 30 });
   });
 
-  it('gives the same state for any order and repetition of any events', () => {
+  test('gives the same state for any order and repetition of any events', () => {
     const eventArbitrary = fc
       .tuple(
         fc.constantFrom('purchase', 'renewal', 'cancellation', 'expiry', 'refund'),
@@ -102,7 +105,7 @@ describe('countUnspentCredits', () => {
     return { userId: 'sam', benefit: 'boosts', creditedAt, events: [event] };
   }
 
-  it.each([
+  test.each([
     [0, 0],
     [2, 2],
     [9, 5],
@@ -110,15 +113,15 @@ describe('countUnspentCredits', () => {
     expect(countUnspentCredits(createPack(1), [], creditCount)).toBe(expected);
   });
 
-  it('leaves out the credits of a later pack', () => {
+  test('leaves out the credits of a later pack', () => {
     expect(countUnspentCredits(createPack(1), [createPack(2)], 6)).toBe(1);
   });
 
-  it('ignores a later pack that was refunded', () => {
+  test('ignores a later pack that was refunded', () => {
     expect(countUnspentCredits(createPack(1), [createPack(2, 'refund')], 4)).toBe(4);
   });
 
-  it('finds nothing in a pack that was never credited', () => {
+  test('finds nothing in a pack that was never credited', () => {
     expect(countUnspentCredits(createPack(null), [], 5)).toBe(0);
   });
 });

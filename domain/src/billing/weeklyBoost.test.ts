@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { Entitlement } from '../model/billing';
 import { DAY_MS } from '../time';
 import { getNextWeeklyBoostTime, hasWeeklyBoost } from './weeklyBoost';
@@ -14,25 +14,25 @@ const entitlement: Entitlement = {
 };
 
 describe('hasWeeklyBoost', () => {
-  it('is false until the window in which it was used ends', () => {
+  test('is false until the window in which it was used ends', () => {
     expect(hasWeeklyBoost(entitlement, 8 * DAY_MS - 1)).toBe(false);
   });
 
-  it('is true from the start of the next window', () => {
+  test('is true from the start of the next window', () => {
     expect(hasWeeklyBoost(entitlement, 8 * DAY_MS)).toBe(true);
   });
 
-  it('is false once the subscription has expired', () => {
+  test('is false once the subscription has expired', () => {
     expect(hasWeeklyBoost(entitlement, entitlement.expiresAt)).toBe(false);
   });
 });
 
 describe('getNextWeeklyBoostTime', () => {
-  it('counts from the start of the subscription', () => {
+  test('counts from the start of the subscription', () => {
     expect(getNextWeeklyBoostTime(entitlement, 10 * DAY_MS)).toBe(15 * DAY_MS);
   });
 
-  it('is null when a cancelled subscription ends first', () => {
+  test('is null when a cancelled subscription ends first', () => {
     expect(getNextWeeklyBoostTime({ ...entitlement, willRenew: false }, 30 * DAY_MS)).toBeNull();
   });
 });

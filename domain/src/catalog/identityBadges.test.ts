@@ -1,5 +1,5 @@
 import solidGlyphs from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   BADGE_CATEGORIES,
   getIdentityBadges,
@@ -18,41 +18,41 @@ const RELEASED_IDS = `
   .split(/\s+/);
 
 describe('IDENTITY_BADGES', () => {
-  it('keeps every released id at its array index', () => {
+  test('keeps every released id at its array index', () => {
     expect(IDENTITY_BADGES.map((badge) => badge.id)).toEqual(RELEASED_IDS);
   });
 
-  it.each(['id', 'label', 'icon'] as const)('has a unique %s for each badge', (field) => {
+  test.each(['id', 'label', 'icon'] as const)('has a unique %s for each badge', (field) => {
     expect(new Set(IDENTITY_BADGES.map((badge) => badge[field])).size).toBe(IDENTITY_BADGES.length);
   });
 
-  it('uses only icons in the FontAwesome solid font', () => {
+  test('uses only icons in the FontAwesome solid font', () => {
     expect(IDENTITY_BADGES.filter((badge) => !(badge.icon in solidGlyphs))).toEqual([]);
   });
 
-  it.each(BADGE_CATEGORIES)('has at least 12 badges in $id', ({ id }) => {
+  test.each(BADGE_CATEGORIES)('has at least 12 badges in $id', ({ id }) => {
     const badges = IDENTITY_BADGES.filter((badge) => badge.category === id);
     expect(badges.length).toBeGreaterThanOrEqual(12);
   });
 });
 
 describe('isIdentityBadgeId', () => {
-  it('accepts a catalog id', () => {
+  test('accepts a catalog id', () => {
     expect(isIdentityBadgeId('homeCook')).toBe(true);
   });
 
-  it.each(['', 'Home cook', 'constructor'])('rejects %j', (id) => {
+  test.each(['', 'Home cook', 'constructor'])('rejects %j', (id) => {
     expect(isIdentityBadgeId(id)).toBe(false);
   });
 });
 
 describe('getIdentityBadges', () => {
-  it('preserves the order of the ids', () => {
+  test('preserves the order of the ids', () => {
     const badges = getIdentityBadges(['playful', 'outdoorsy']);
     expect(badges.map((badge) => badge.label)).toEqual(['Playful', 'Outdoorsy']);
   });
 
-  it('omits unknown ids', () => {
+  test('omits unknown ids', () => {
     expect(getIdentityBadges(['unknown', 'calm']).map((badge) => badge.id)).toEqual(['calm']);
   });
 });

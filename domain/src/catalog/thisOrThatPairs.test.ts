@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { THIS_OR_THAT_PAIRS } from './thisOrThatPairs';
 
 const RELEASED_IDS = `
@@ -18,15 +18,15 @@ const RELEASED_IDS = `
 describe('THIS_OR_THAT_PAIRS', () => {
   const ids = THIS_OR_THAT_PAIRS.map((pair) => pair.id);
 
-  it('keeps every released id', () => {
+  test('keeps every released id', () => {
     expect(ids).toEqual(expect.arrayContaining(RELEASED_IDS));
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(new Set(ids).size).toBe(ids.length);
   });
 
-  it('never repeats an option', () => {
+  test('never repeats an option', () => {
     const options = THIS_OR_THAT_PAIRS.flatMap((pair) => pair.options);
     expect(new Set(options).size).toBe(options.length);
   });

@@ -1,10 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createMatchFixture } from '../../../test/fixtures/conversations';
 import { isMatchUnread } from './conversationStatus';
 
 const incoming = { lastMessage: { senderId: 'maya', sentAt: 10 } };
 
-it.each([
+test.each([
   ['a new match that was never opened', {}, null, true],
   ['a new match that was opened', {}, 0, false],
   ['a message after the read marker', incoming, 9, true],

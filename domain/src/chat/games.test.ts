@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getGameCost, shuffleStatements } from './games';
 import { gameSetupSchema } from './gameSchemas';
 
 const TWO_TRUTHS = { game: 'twoTruths', statements: ['One', 'Two', 'Lie'], solutionIndex: 2 };
 
-it.each([
+test.each([
   { startedGames: [], level: 0, expected: 'freeFirstRound' },
   { startedGames: ['thisOrThat'], level: 0, expected: 'freeFirstRound' },
   { startedGames: ['twoTruths'], level: 1, expected: 'credit' },
@@ -17,7 +17,7 @@ it.each([
   },
 );
 
-it('shuffleStatements moves the solution index with its statement', () => {
+test('shuffleStatements moves the solution index with its statement', () => {
   for (let count = 0; count < 50; count++) {
     const { statements, solutionIndex } = shuffleStatements(TWO_TRUTHS);
     expect(statements[solutionIndex]).toBe('Lie');
@@ -25,12 +25,12 @@ it('shuffleStatements moves the solution index with its statement', () => {
 });
 
 describe('gameSetupSchema', () => {
-  it('collapses stray spaces and line breaks', () => {
+  test('collapses stray spaces and line breaks', () => {
     const statements = ['  I keep\n bees ', 'Two', 'Lie'];
     expect(gameSetupSchema.parse({ ...TWO_TRUTHS, statements }).statements[0]).toBe('I keep bees');
   });
 
-  it.each([
+  test.each([
     ['Write something here.', { statements: ['One', ' ', 'Lie'] }],
     ['Make each one different.', { statements: ['One', ' one', 'Lie'] }],
     ['Keep it to 120 characters.', { statements: ['One', 'a'.repeat(121), 'Lie'] }],

@@ -1,5 +1,5 @@
 import { rangeRight } from 'es-toolkit';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createTextFixture } from '../../../test/fixtures/conversations';
 import {
   applyLatestPage,
@@ -15,40 +15,40 @@ function createPage(oldestTime: number, size = MESSAGE_PAGE_SIZE) {
 const history = applyLatestPage(null, createPage(100));
 const cursor = history.messages.at(-1);
 
-it('keeps the messages that leave the live page', () => {
+test('keeps the messages that leave the live page', () => {
   expect(applyLatestPage(history, createPage(105)).messages).toEqual(
     createPage(100, MESSAGE_PAGE_SIZE + 5),
   );
 });
 
-it('keeps the identity of an unchanged message', () => {
+test('keeps the identity of an unchanged message', () => {
   expect(applyLatestPage(history, createPage(100)).messages[0]).toBe(history.messages[0]);
 });
 
-it('leaves no gap after more than a page arrived while offline', () => {
+test('leaves no gap after more than a page arrived while offline', () => {
   expect(applyLatestPage(history, createPage(200))).toEqual({
     messages: createPage(200),
     hasOlder: true,
   });
 });
 
-it('expects older messages when a full page omits a pending write', () => {
+test('expects older messages when a full page omits a pending write', () => {
   expect(applyLatestPage(null, createPage(100, MESSAGE_PAGE_SIZE - 1)).hasOlder).toBe(true);
 });
 
-it('ends the history at a short older page', () => {
+test('ends the history at a short older page', () => {
   expect(applyOlderPage(history, cursor, createPage(98, 3))).toEqual({
     messages: createPage(98, MESSAGE_PAGE_SIZE + 2),
     hasOlder: false,
   });
 });
 
-it('ignores an older page that belongs to a replaced history', () => {
+test('ignores an older page that belongs to a replaced history', () => {
   const replacement = applyLatestPage(history, createPage(200));
   expect(applyOlderPage(replacement, cursor, createPage(98, 3))).toBe(replacement);
 });
 
-it("counts the answer to a member's own game as incoming", () => {
+test("counts the answer to a member's own game as incoming", () => {
   const ownGame = { ...createTextFixture(2, 'sam'), kind: 'game', answeredAt: 5 };
   const messages = [createTextFixture(9, 'sam'), createTextFixture(3), ownGame];
   expect(getLatestIncomingTime(messages, 'sam')).toBe(5);

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { getNextOrder, moveId, sortImagesByIds } from './imageOrder';
 
 const images = [
@@ -7,16 +7,16 @@ const images = [
   { id: 'c', order: 7 },
 ];
 
-it('sorts unlisted images after the listed ones', () => {
+test('sorts unlisted images after the listed ones', () => {
   const sortedImages = sortImagesByIds(images, ['c', 'deleted']);
   expect(sortedImages.map(({ id }) => id)).toEqual(['c', 'a', 'b']);
 });
 
-it('orders a new image after the last one', () => {
+test('orders a new image after the last one', () => {
   expect(getNextOrder(images)).toBe(8);
 });
 
-it.each([
+test.each([
   ['c', 0, ['c', 'a', 'b']],
   ['a', 1, ['b', 'a', 'c']],
 ])('moves %s to index %i', (id, toIndex, expectedIds) => {

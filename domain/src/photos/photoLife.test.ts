@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../time';
 import {
   findExtensionRefusal,
@@ -17,7 +17,7 @@ const extendedPhoto = { ...photo, ...getExtensionFields(photo) };
 const recoveredPhoto = { ...photo, ...getRecoveryFields(100 * DAY_MS) };
 
 describe('isPhotoLive', () => {
-  it.each([
+  test.each([
     ['a new photo', photo, EXPIRY],
     ['an extended photo', extendedPhoto, 180 * DAY_MS],
     ['a recovered photo', recoveredPhoto, 130 * DAY_MS],
@@ -27,13 +27,13 @@ describe('isPhotoLive', () => {
     expect(isPhotoLive(subject, expectedExpiry)).toBe(false);
   });
 
-  it('is false for a removed photo', () => {
+  test('is false for a removed photo', () => {
     expect(isPhotoLive({ ...photo, state: 'removed' }, 0)).toBe(false);
   });
 });
 
 describe('findExtensionRefusal', () => {
-  it.each([
+  test.each([
     ['in its last millisecond', photo, EXPIRY - 1, null],
     ['at its expiry', photo, EXPIRY, 'photoNotLive'],
     ['that was extended', extendedPhoto, 0, 'photoAlreadyExtended'],
@@ -45,7 +45,7 @@ describe('findExtensionRefusal', () => {
 });
 
 describe('findRecoveryRefusal', () => {
-  it.each([
+  test.each([
     ['in its last millisecond', photo, EXPIRY - 1, 'photoNotExpired'],
     ['at its expiry', photo, EXPIRY, null],
     ['14 days after its expiry', photo, EXPIRY + 14 * DAY_MS, null],
@@ -58,12 +58,12 @@ describe('findRecoveryRefusal', () => {
   });
 });
 
-it('counts a photo as expiring soon from 7 days before its expiry', () => {
+test('counts a photo as expiring soon from 7 days before its expiry', () => {
   expect(isExpiringSoon(photo, EXPIRY - 7 * DAY_MS - 1)).toBe(false);
   expect(isExpiringSoon(photo, EXPIRY - 7 * DAY_MS)).toBe(true);
 });
 
-it.each([
+test.each([
   [-DAY_MS, 1],
   [45 * DAY_MS, 0.5],
   [91 * DAY_MS, 0],

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { formatPhotoAge, formatPhotoDuration } from './photoText';
 
-it.each([
+test.each([
   [90 * DAY_MS + MINUTE_MS, '90 days'],
   [7 * DAY_MS - HOUR_MS, '7 days'],
   [DAY_MS, '1 day'],
@@ -11,7 +11,7 @@ it.each([
   expect(formatPhotoDuration(durationMs)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   ['2026-06-10T00:05', 'Taken today'],
   ['2026-06-11T00:00', 'Taken today'],
   ['2026-06-09T23:55', 'Taken yesterday'],

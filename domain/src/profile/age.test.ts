@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { findBirthDateRefusal } from './age';
 
-it.each([
+test.each([
   ['2009-01-08', '2027-01-08', null],
   ['2009-01-09', '2027-01-08', 'underage'],
   ['2008-02-29', '2026-02-28', 'underage'],

@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { birthDateFieldsSchema } from './birthDateFields';
 
-it.each([
+test.each([
   ['4', '7', '1999'],
   ['04', '07', '1999'],
   ['٤', '٧', '١٩٩٩'],
@@ -9,7 +9,7 @@ it.each([
   expect(birthDateFieldsSchema.parse({ day, month, year })).toBe('1999-07-04');
 });
 
-it.each([
+test.each([
   ['31', '2', '1999', /not in the calendar/],
   ['29', '2', '1999', /not in the calendar/],
   ['4', '13', '1999', /not in the calendar/],

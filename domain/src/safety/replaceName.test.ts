@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { replaceName } from './replaceName';
 
-it.each([
+test.each([
   { title: 'ignores case', name: 'Sam', text: 'SAM, sam’s', expected: 'X, X’s' },
   {
     title: 'keeps longer words',

@@ -1,5 +1,4 @@
 import type { Verdict } from '../contract/moderation';
-import { SAFETY_LIMITS } from '../limits/safety';
 import { REPORT_REASONS, type Decision, type Report, type ReportStatement } from '../model/safety';
 import { DAY_MS } from '../time';
 
@@ -26,12 +25,6 @@ export function addStatement(report: Report, statement: ReportStatement): Report
   return priority < report.priority
     ? { ...report, statements, priority, reason: statement.reason }
     : { ...report, statements };
-}
-
-/** `filingTimes` is ascending. Returns 0 when the member may file a report at `now`. */
-export function getReportDelayMs(filingTimes: readonly number[], now: number): number {
-  const limitingTime = filingTimes.at(-SAFETY_LIMITS.maxReportsPerDay);
-  return limitingTime === undefined ? 0 : Math.max(0, limitingTime + DAY_MS - now);
 }
 
 export function involvesMember(report: Report, userId: string): boolean {

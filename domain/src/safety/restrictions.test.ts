@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { findRestriction } from './restrictions';
 
 const NOW = 1000;
@@ -9,24 +9,24 @@ function createSuspension(suspensionEndsAt) {
   return { ...WARNING, action: 'suspend', suspensionEndsAt };
 }
 
-it('finds none for a warning', () => {
+test('finds none for a warning', () => {
   expect(findRestriction([WARNING], NOW)).toBeNull();
 });
 
-it('prefers a ban to a suspension', () => {
+test('prefers a ban to a suspension', () => {
   const restriction = findRestriction([createSuspension(NOW + 1), BAN], NOW);
   expect(restriction).toEqual({ kind: 'ban', reason: 'threats' });
 });
 
-it('picks the suspension that ends last', () => {
+test('picks the suspension that ends last', () => {
   const suspensions = [NOW + 1, NOW + 9, NOW + 5].map(createSuspension);
   expect(findRestriction(suspensions, NOW)).toMatchObject({ endsAt: NOW + 9 });
 });
 
-it('ends a suspension exactly at its end time', () => {
+test('ends a suspension exactly at its end time', () => {
   expect(findRestriction([createSuspension(NOW)], NOW)).toBeNull();
 });
 
-it('ignores a reversed decision', () => {
+test('ignores a reversed decision', () => {
   expect(findRestriction([{ ...BAN, isReversed: true }], NOW)).toBeNull();
 });

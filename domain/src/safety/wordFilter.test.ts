@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { containsSlur, isAbusive } from './wordFilter';
 
 const REAL_NAMES = `Dick Cummings Fanny Analise Fagner Fagan Fager Nigel Nigar Nighat Chinki Kike
@@ -6,11 +6,11 @@ const REAL_NAMES = `Dick Cummings Fanny Analise Fagner Fagan Fager Nigel Nigar N
   Yoshitaka 美咲`.split(/\s+/);
 
 describe('containsSlur', () => {
-  it.each(REAL_NAMES)('passes the name %s', (name) => {
+  test.each(REAL_NAMES)('passes the name %s', (name) => {
     expect(containsSlur(name)).toBe(false);
   });
 
-  it.each([
+  test.each([
     'Born in Nigeria, raised in Scunthorpe',
     'I worked in Niger and Pakistan',
     'Sou negro, adoro humor negro',
@@ -21,14 +21,19 @@ describe('containsSlur', () => {
     expect(containsSlur(bio)).toBe(false);
   });
 
-  it.each(['nigger', 'no faggots', 'Retarded', 'no trannies!', 'tranny', 'no kikes', 'pakis out'])(
-    'finds "%s"',
-    (text) => {
-      expect(containsSlur(text)).toBe(true);
-    },
-  );
+  test.each([
+    'nigger',
+    'no faggots',
+    'Retarded',
+    'no trannies!',
+    'tranny',
+    'no kikes',
+    'pakis out',
+  ])('finds "%s"', (text) => {
+    expect(containsSlur(text)).toBe(true);
+  });
 
-  it.each(['N1GG3R', 'f@ggot', 'niiiggerrrr', 'ｒｅｔａｒｄ', '𝐫𝐞𝐭𝐚𝐫𝐝'])(
+  test.each(['N1GG3R', 'f@ggot', 'niiiggerrrr', 'ｒｅｔａｒｄ', '𝐫𝐞𝐭𝐚𝐫𝐝'])(
     'finds the disguised "%s"',
     (text) => {
       expect(containsSlur(text)).toBe(true);
@@ -37,14 +42,14 @@ describe('containsSlur', () => {
 });
 
 describe('isAbusive', () => {
-  it.each(['You stupid bitch', 'fuck off', 'FUCK YOU', 'kill yourself', 'wanker', 'you retard'])(
+  test.each(['You stupid bitch', 'fuck off', 'FUCK YOU', 'kill yourself', 'wanker', 'you retard'])(
     'flags "%s"',
     (message) => {
       expect(isAbusive(message)).toBe(true);
     },
   );
 
-  it.each([
+  test.each([
     'That gig was fucking brilliant',
     'Oh shit, I missed the tram',
     'I always fuck up risotto',

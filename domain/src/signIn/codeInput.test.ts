@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { applyCodeInput } from './codeInput';
 
-it.each([
+test.each([
   { change: 'a typed digit', previousCode: '12', text: '123', expected: '123' },
   { change: 'a deleted digit', previousCode: '123456', text: '12345', expected: '12345' },
   { change: 'a digit after a full code', previousCode: '123456', text: '1234569', expected: '9' },

@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { maskDestination } from './maskDestination';
 
-it.each([
+test.each([
   ['maya@example.com', 'ma•••@example.com'],
   ['+351912345678', '+351•••5678'],
 ])('masks %s', (destination, expected) => {

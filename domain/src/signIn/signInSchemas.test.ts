@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   emailSchema,
   guessCallingCode,
@@ -8,14 +8,14 @@ import {
 } from './signInSchemas';
 
 describe('emailSchema', () => {
-  it.each([' Maya@Example.COM ', 'maya @ example.com', '\u202amaya@example.com\u202c'])(
+  test.each([' Maya@Example.COM ', 'maya @ example.com', '\u202amaya@example.com\u202c'])(
     'normalizes %j',
     (text) => {
       expect(emailSchema.parse(text)).toBe('maya@example.com');
     },
   );
 
-  it.each([
+  test.each([
     ['  ', /Enter your e-mail/],
     ['maya@example', /doesn’t look like/],
     ['a@example.com,b@example.com', /doesn’t look like/],
@@ -26,7 +26,7 @@ describe('emailSchema', () => {
 });
 
 describe('phone numbers', () => {
-  it.each([
+  test.each([
     ['+44', '7400 123456'],
     ['+44', '07400-123-456'],
     ['44', '(07400) 123456'],
@@ -41,7 +41,7 @@ describe('phone numbers', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['+44', '123'],
     ['+44', ''],
     ['+', '7400123456'],
@@ -51,7 +51,7 @@ describe('phone numbers', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['pt-PT', '+351'],
     ['zh-Hant-TW', '+886'],
     ['en', '+'],
@@ -61,11 +61,11 @@ describe('phone numbers', () => {
 });
 
 describe('signInCodeSchema', () => {
-  it('accepts a code pasted with spaces', () => {
+  test('accepts a code pasted with spaces', () => {
     expect(signInCodeSchema.parse(' 012 345 ')).toBe('012345');
   });
 
-  it('rejects a short code', () => {
+  test('rejects a short code', () => {
     expect(signInCodeSchema.safeParse('12345').success).toBe(false);
   });
 });

@@ -1,12 +1,12 @@
 import { snapPosition } from '@daylit/domain/geo/position';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { findNearestCityName, loadCityRecords } from './cities';
 
 const LOAD_TIMEOUT_MS = 60_000;
 
 beforeAll(() => loadCityRecords(), LOAD_TIMEOUT_MS);
 
-it.each([
+test.each([
   { area: 'a city center', lat: 38.7223, lng: -9.1393, expected: 'Lisbon' },
   { area: 'an outer district', lat: 51.4613, lng: -0.1156, expected: 'London' },
   { area: 'a town near a capital', lat: 50.8284, lng: -0.1395, expected: 'Brighton' },

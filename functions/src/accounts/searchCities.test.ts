@@ -1,4 +1,4 @@
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { loadCityIndex } from './cityIndex';
 import { searchCities } from './searchCities';
 
@@ -8,7 +8,7 @@ beforeAll(async () => {
   await loadCityIndex();
 }, INDEX_TIMEOUT_MS);
 
-it.each([
+test.each([
   ['lisb', 'Lisbon, Lisbon, Portugal'],
   ['lisboa', 'Lisbon, Lisbon, Portugal'],
   ['  SAO   paulo ', 'São Paulo, São Paulo, Brazil'],
@@ -27,10 +27,10 @@ it.each([
   expect(`${name}, ${region}, ${country}`).toBe(expected);
 });
 
-it.each(['', ', .', '|', 'qqqzzz', 'lisbon, japan'])('finds nothing for %j', async (query) => {
+test.each(['', ', .', '|', 'qqqzzz', 'lisbon, japan'])('finds nothing for %j', async (query) => {
   expect(await searchCities(query)).toEqual([]);
 });
 
-it('returns at most 8 cities', async () => {
+test('returns at most 8 cities', async () => {
   expect(await searchCities('san')).toHaveLength(8);
 });

@@ -1,19 +1,16 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import { getDirectedPairId, getPeerId, type Match } from '@daylit/domain/model/matching';
 import { deleteQueryResults, iteratePages } from '../core/documents';
-import type { JobContext, JobTable } from '../core/job';
+import { processDueDocuments, type JobContext, type JobTable } from '../core/job';
 import { getGameSolutions, getMessages, getReadMarkers } from './collections';
 import { releaseGamePhoto } from './gamePhotos';
 
-const CONCURRENT_PURGE_COUNT = 20;
-
-async function purgeEndedConversations(context: JobContext): Promise<void> {
+function purgeEndedConversations(context: JobContext): Promise<void> {
   const latestEndTime = context.now - CHAT_LIMITS.endedMatchRetentionMs;
   const dueMatches = context.collections.matches.where('endedAt', '<=', latestEndTime);
-  for await (const matches of iteratePages(dueMatches, CONCURRENT_PURGE_COUNT)) {
-    if (!context.hasTimeLeft()) return;
-    await Promise.all(matches.map((match) => purgeConversation(context, match.data())));
-  }
+  return processDueDocuments(context, [dueMatches], (match) =>
+    purgeConversation(context, match.data()),
+  );
 }
 
 /** The match is deleted last, so the next run finds and completes an interrupted purge. */

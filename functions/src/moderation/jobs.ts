@@ -1,38 +1,16 @@
 import { MINUTE_MS } from '@daylit/domain/time';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
-import { iteratePages } from '../core/documents';
-import type { JobContext, JobTable } from '../core/job';
+import { processDueDocuments, type JobContext, type JobTable } from '../core/job';
 import { getNotices, getReportEvidence, getReports } from '../safety/collections';
 import { purgeEvidence } from '../safety/evidence';
 import { syncRestriction } from '../safety/syncRestriction';
 import { enforceDecision } from './enforceDecision';
 
-const CONCURRENT_DOCUMENT_COUNT = 20;
 /** Longer than a request can run, so the job never repeats the e-mail of a running decision. */
 const ENFORCEMENT_GRACE_PERIOD_MS = 2 * MINUTE_MS;
 
-/** A document that fails stays due for the next run, and does not hold up the others. */
-async function processDueDocuments<Model>(
-  context: JobContext,
-  query: Query<Model>,
-  processDocument: (snapshot: QueryDocumentSnapshot<Model>) => Promise<void>,
-): Promise<void> {
-  for await (const snapshots of iteratePages(query, CONCURRENT_DOCUMENT_COUNT)) {
-    if (!context.hasTimeLeft()) return;
-    await Promise.all(
-      snapshots.map((snapshot) =>
-        processDocument(snapshot).catch((error: unknown) => {
-          logger.error(`Could not process ${snapshot.ref.path}`, error);
-        }),
-      ),
-    );
-  }
-}
-
 function liftSuspensions(context: JobContext): Promise<void> {
   const query = getNotices(context).where('endsAt', '<=', context.now);
-  return processDueDocuments(context, query, (notice) =>
+  return processDueDocuments(context, [query], (notice) =>
     syncRestriction(context, notice.data().userId),
   );
 }
@@ -40,12 +18,12 @@ function liftSuspensions(context: JobContext): Promise<void> {
 function resumeEnforcement(context: JobContext): Promise<void> {
   const latestDueTime = context.now - ENFORCEMENT_GRACE_PERIOD_MS;
   const query = getReports(context).where('enforcementDueAt', '<=', latestDueTime);
-  return processDueDocuments(context, query, (report) => enforceDecision(context, report.id));
+  return processDueDocuments(context, [query], (report) => enforceDecision(context, report.id));
 }
 
 function purgeClosedEvidence(context: JobContext): Promise<void> {
   const query = getReportEvidence(context).where('purgeAt', '<=', context.now);
-  return processDueDocuments(context, query, (evidence) => purgeEvidence(context, evidence.id));
+  return processDueDocuments(context, [query], (evidence) => purgeEvidence(context, evidence.id));
 }
 
 export const moderationJobs = {

@@ -16,8 +16,8 @@ type RemovalInput = ParsedInput<'removeCasePhoto'>;
 export async function removeCasePhoto(context: AccountContext, input: RemovalInput) {
   const { reportId, imageId, note } = input;
   // The removal comes first, so that a case never shows a photo as removed while it is live.
-  const { kind, storagePath } = (await requireCaseImage(context, input)).image;
-  if (kind !== 'gamePhoto') await removeImage(context, { kind, id: imageId });
+  const { storagePath } = (await requireCaseImage(context, input)).image;
+  await removeFromProfile(context, storagePath);
   await removeFromGames(context, storagePath);
 
   return commitOnce(context, async (batch) => {
@@ -43,6 +43,16 @@ async function requireCaseImage(context: AccountContext, { reportId, imageId }: 
   const image = images.find(({ id }) => id === imageId);
   if (!image) throw new Refusal('casePhotoUnavailable');
   return { report, evidenceSnapshot, images, image };
+}
+
+/** By path, because a game's photo can be an expired fresh photo that its owner could recover. */
+async function removeFromProfile(context: ServerContext, storagePath: string) {
+  const [photos, uploads] = await Promise.all([
+    context.collections.freshPhotos.where('storagePath', '==', storagePath).get(),
+    context.collections.uploads.where('storagePath', '==', storagePath).get(),
+  ]);
+  for (const { id } of photos.docs) await removeImage(context, { kind: 'freshPhoto', id });
+  for (const { id } of uploads.docs) await removeImage(context, { kind: 'upload', id });
 }
 
 async function removeFromGames(context: ServerContext, storagePath: string) {

@@ -1,10 +1,10 @@
 import type { StoredImage } from '@daylit/domain/model/photos';
 import { uniq } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { createHash } from 'node:crypto';
 import type { AccountContext, ServerContext } from '../core/context';
 import { commitOnce, readCommittedResult } from '../core/idempotency';
 import { createKeyedHash } from '../core/keyedHash';
+import { createUnkeyedHash } from '../core/unkeyedHash';
 import { getUploadDigests } from './collections';
 import { encodeImage } from './encodeImage';
 import { adoptStagedFiles, purgeUnheldFiles, stageImageFiles } from './imageFiles';
@@ -58,5 +58,5 @@ export function getUploadDigestRef(context: AccountContext, digest: string) {
 }
 
 function createDigest(context: ServerContext, bytes: Buffer): string {
-  return createKeyedHash(context, createHash('sha256').update(bytes).digest('hex'));
+  return createKeyedHash(context, createUnkeyedHash(bytes));
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { encodeImage } from './encodeImage';
 
 /** Top left, top right, bottom left and bottom right. */
@@ -40,7 +40,7 @@ async function measureColorError(jpeg: Buffer, expectedColors = QUADRANT_COLORS)
 
 describe('orientation', () => {
   // The rotation and the horizontal mirroring that turn the upright picture into the stored one.
-  it.each([
+  test.each([
     [1, 0, false],
     [2, 0, true],
     [3, 180, false],
@@ -68,7 +68,7 @@ describe('orientation', () => {
 });
 
 describe('color', () => {
-  it.each([
+  test.each([
     ['a Display P3 JPEG', (image) => image.withIccProfile('p3').jpeg()],
     ['a progressive JPEG', (image) => image.jpeg({ progressive: true })],
     ['a 16-bit PNG', (image) => image.toColorspace('rgb16').png()],
@@ -79,7 +79,7 @@ describe('color', () => {
     expect(await measureColorError(card)).toBeLessThan(COLOR_TOLERANCE);
   });
 
-  it('keeps the colors of a CMYK JPEG', async () => {
+  test('keeps the colors of a CMYK JPEG', async () => {
     const source = sharp(await createPicture())
       .withIccProfile('cmyk')
       .toColorspace('cmyk');
@@ -87,7 +87,7 @@ describe('color', () => {
     expect(await measureColorError(card)).toBeLessThan(CMYK_TOLERANCE);
   });
 
-  it.each([
+  test.each([
     ['a grayscale JPEG', createCanvas(8, 8, 'gray').toColorspace('b-w').jpeg(), 128],
     ['a transparent PNG', createCanvas(8, 8, 'transparent').png(), 255],
   ])('converts %s to opaque sRGB', async (_, image, expectedLevel) => {
@@ -97,7 +97,7 @@ describe('color', () => {
   });
 });
 
-it('strips GPS tags and all other metadata', async () => {
+test('strips GPS tags and all other metadata', async () => {
   const source = await sharp(await createPicture())
     .withExif({ IFD0: { Make: 'Phone' }, IFD3: { GPSLatitude: '38/1 43/1 20/1' } })
     .withIccProfile('p3')
@@ -114,7 +114,7 @@ it('strips GPS tags and all other metadata', async () => {
 });
 
 describe('size', () => {
-  it.each([
+  test.each([
     ['a 48-megapixel photo', [6000, 8000], [1080, 1440]],
     ['a panorama', [12_000, 1500], [2048, 256]],
     ['a single row of pixels', [9000, 1], [2048, 1]],
@@ -128,7 +128,7 @@ describe('size', () => {
     },
   );
 
-  it('lowers the quality of a grainy photo until the card is under 250 kB', async () => {
+  test('lowers the quality of a grainy photo until the card is under 250 kB', async () => {
     const noise = { type: 'gaussian', mean: 128, sigma: 14 } as const;
     const create = { width: 1080, height: 1440, channels: 3, background: 'gray', noise } as const;
     const source = await sharp({ create }).jpeg({ quality: 82 }).toBuffer();
@@ -141,7 +141,7 @@ describe('refusals', () => {
   const expectRefused = (source: Buffer, code: string) =>
     expect(encodeImage(source)).rejects.toMatchObject({ data: { code } });
 
-  it.each([
+  test.each([
     ['an empty file', Buffer.alloc(0), 'imageUnsupported'],
     ['a PDF', Buffer.from('%PDF-1.7\n'), 'imageUnsupported'],
     ['an SVG', Buffer.from('<svg width="8" height="8"/>'), 'imageUnsupported'],
@@ -150,17 +150,17 @@ describe('refusals', () => {
     ['a file of 15 MB and 1 byte', Buffer.alloc(15 * 1024 * 1024 + 1), 'imageTooLarge'],
   ])('refuses %s', (_, source, expectedCode) => expectRefused(source, expectedCode));
 
-  it('refuses an AVIF file', async () => {
+  test('refuses an AVIF file', async () => {
     await expectRefused(await createCanvas(16, 16).avif().toBuffer(), 'imageHeif');
   });
 
-  it.each(['jpeg', 'png', 'webp'] as const)('refuses a truncated %s file', async (format) => {
+  test.each(['jpeg', 'png', 'webp'] as const)('refuses a truncated %s file', async (format) => {
     const raw = { width: 200, height: 200, channels: 3 } as const;
     const source = await sharp(randomBytes(120_000), { raw }).toFormat(format).toBuffer();
     await expectRefused(source.subarray(0, source.length * 0.8), 'imageDamaged');
   });
 
-  it('refuses over 60 megapixels from the header alone', async () => {
+  test('refuses over 60 megapixels from the header alone', async () => {
     const source = await createCanvas(8, 8).jpeg().toBuffer();
     const frameHeaderOffset = source.indexOf('ffc0', 0, 'hex');
     source.writeUInt16BE(6001, frameHeaderOffset + 5);

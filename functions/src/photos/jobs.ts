@@ -2,48 +2,30 @@ import { PHOTO_LIMITS } from '@daylit/domain/limits/photos';
 import type { FreshPhoto } from '@daylit/domain/model/photos';
 import { getPhotoExpiry } from '@daylit/domain/photos/photoLife';
 import { planReminder } from '@daylit/domain/photos/reminders';
-import { forEachAsync } from 'es-toolkit';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { iteratePages } from '../core/documents';
-import type { JobContext, JobTable } from '../core/job';
-import { isWriteConflict, requireUnchanged } from '../core/optimisticCommit';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { processDueDocuments, type JobContext, type JobTable } from '../core/job';
+import {
+  commitUnlessConflict,
+  requireUnchanged,
+  updateIfUnchanged,
+} from '../core/optimisticCommit';
 import { syncMemberIndex } from '../discovery/syncMemberIndex';
 import { sendPush } from '../notifications/sendPush';
 import { getImageFileEntries } from './collections';
 import { purgeUnheldFiles } from './imageFiles';
 import { writePhotoRemoval } from './removeImage';
 
-const CONCURRENCY = 25;
-
 type PhotoSnapshot = QueryDocumentSnapshot<FreshPhoto>;
 
-/**
- * Processing a document takes it out of its query, so a run reads only what is due and needs no
- * checkpoint. A document that changed after it was read, such as a photo that its owner has just
- * recovered, fails its precondition and is left to the next run. One failure stops no other work.
- */
-async function processDueDocuments<Model>(
+/** Skips a photo that changed after it was read, such as one that its owner has just extended. */
+function updateUnchangedPhoto(
   context: JobContext,
-  queries: Query<Model>[],
-  processDocument: (snapshot: QueryDocumentSnapshot<Model>) => Promise<void>,
-): Promise<void> {
-  const errors: unknown[] = [];
-  const collectError = (error: unknown) => {
-    if (!isWriteConflict(error)) errors.push(error);
-  };
-  for (const query of queries) {
-    for await (const page of iteratePages(query)) {
-      if (!context.hasTimeLeft()) break;
-      await forEachAsync(page, (snapshot) => processDocument(snapshot).catch(collectError), {
-        concurrency: CONCURRENCY,
-      });
-    }
-  }
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} documents failed`);
-}
-
-async function updateUnchangedPhoto(snapshot: PhotoSnapshot, changes: Partial<FreshPhoto>) {
-  await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });
+  snapshot: PhotoSnapshot,
+  changes: Partial<FreshPhoto>,
+) {
+  const batch = context.firestore.batch();
+  updateIfUnchanged(batch, snapshot, changes);
+  return commitUnlessConflict(batch);
 }
 
 function expirePhotos(context: JobContext): Promise<void> {
@@ -57,7 +39,10 @@ function expirePhotos(context: JobContext): Promise<void> {
   ];
   return processDueDocuments(context, queries, async (snapshot) => {
     const photo = snapshot.data();
-    await updateUnchangedPhoto(snapshot, { state: 'expired', expiresAt: getPhotoExpiry(photo) });
+    await updateUnchangedPhoto(context, snapshot, {
+      state: 'expired',
+      expiresAt: getPhotoExpiry(photo),
+    });
     await syncMemberIndex(context, photo.userId);
   });
 }
@@ -69,7 +54,7 @@ function sendPhotoReminders(context: JobContext): Promise<void> {
   return processDueDocuments(context, [query], async (snapshot) => {
     const { message, nextRemindAt } = planReminder(snapshot.data(), context.now);
     if (message) await sendPush(context, message);
-    await updateUnchangedPhoto(snapshot, { remindAt: nextRemindAt });
+    await updateUnchangedPhoto(context, snapshot, { remindAt: nextRemindAt });
   });
 }
 
@@ -83,7 +68,7 @@ function purgeExpiredPhotos(context: JobContext): Promise<void> {
     const batch = context.firestore.batch();
     requireUnchanged(batch, snapshot);
     await writePhotoRemoval(context, batch, snapshot.data());
-    await batch.commit();
+    await commitUnlessConflict(batch);
     await purgeUnheldFiles(context, snapshot.data().storagePath);
   });
 }

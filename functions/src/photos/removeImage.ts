@@ -18,10 +18,14 @@ export async function removeImage(
   context: ServerContext,
   { kind, id }: OwnImageReference,
 ): Promise<void> {
-  const image = await readImageRecord(context, { kind, id });
-  if (!image) return;
   const writeRemoval = kind === 'freshPhoto' ? writePhotoRemoval : writeUploadRemoval;
-  await commitOptimistically(context, (batch) => writeRemoval(context, batch, image));
+  const image = await commitOptimistically(context, async (batch) => {
+    const record = await readImageRecord(context, { kind, id });
+    if (record) await writeRemoval(context, batch, record);
+    return record;
+  });
+  if (!image) return;
+
   if (kind === 'freshPhoto') await syncMemberIndex(context, image.userId);
   await purgeUnheldFiles(context, image.storagePath);
 }

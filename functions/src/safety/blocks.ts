@@ -10,7 +10,7 @@ import { readQuery } from '../core/documents';
 import type { ParsedInput } from '../core/handlerTypes';
 import { commitOnce } from '../core/idempotency';
 import { writeBlockExclusion } from '../discovery/seenLists';
-import { endMatch } from '../matches/endMatch';
+import { endMatch, writeMatchEnd } from '../matches/endMatch';
 import { assertRequesterExists, readExistingMember } from './memberTokens';
 
 export function getBlockRef(context: ServerContext, blockerId: string, blockedId: string) {
@@ -24,6 +24,8 @@ export async function blockMember(context: AccountContext, input: ParsedInput<'b
   if (blockedId === blockerId) throw new Refusal('memberUnavailable');
 
   const blockRef = getBlockRef(context, blockerId, blockedId);
+  const matchId = getMatchId(blockerId, blockedId);
+
   await commitOnce(context, async (batch) => {
     if ((await blockRef.get()).exists) return {};
     await assertRequesterExists(context, batch);
@@ -31,15 +33,17 @@ export async function blockMember(context: AccountContext, input: ParsedInput<'b
     if (await readExistingMember(context, batch, blockedId)) {
       batch.create(blockRef, block);
       writeBlockExclusion(context, batch, block, 'add');
+      // In the same commit, because the rules for messages and uploads check only the match.
+      await writeMatchEnd(context, batch, matchId, blockerId);
     } else {
       const deleteAt = new Date(now + CHAT_LIMITS.endedMatchRetentionMs);
       batch.create(blockRef, { ...block, deleteAt });
     }
     return {};
   });
-  // A replay can arrive after an unblock and a new match.
+  // A match can form just before the commit. A replay can also follow an unblock and a new match.
   const isBlocked = (await blockRef.get()).exists;
-  if (isBlocked) await endMatch(context, getMatchId(blockerId, blockedId), blockerId);
+  if (isBlocked) await endMatch(context, matchId, blockerId);
   return {};
 }
 

@@ -2,6 +2,7 @@ import type { User } from '@daylit/domain/model/user';
 import { Refusal } from '@daylit/domain/refusal';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { AccountContext, ServerContext } from '../core/context';
+import { findUser } from '../core/findUser';
 import { createKeyedHash } from '../core/keyedHash';
 import { requireUnchanged } from '../core/optimisticCommit';
 
@@ -31,11 +32,9 @@ export async function readExistingMember(
   batch: WriteBatch,
   userId: string,
 ): Promise<User | undefined> {
-  const snapshot = await context.collections.users.doc(userId).get();
-  const user = snapshot.data();
-  if (!user || user.status === 'deleted') return undefined;
-  requireUnchanged(batch, snapshot);
-  return user;
+  const snapshot = await findUser(context, userId);
+  if (snapshot) requireUnchanged(batch, snapshot);
+  return snapshot?.data();
 }
 
 /** Keeps a request that races the requester's deletion from storing their id again. */

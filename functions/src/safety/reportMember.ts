@@ -2,7 +2,9 @@ import { SAFETY_LIMITS } from '@daylit/domain/limits/safety';
 import { getMatchId } from '@daylit/domain/model/matching';
 import type { Report } from '@daylit/domain/model/safety';
 import { Refusal } from '@daylit/domain/refusal';
-import { addStatement, createReport, getReportDelayMs } from '@daylit/domain/safety/reports';
+import { addStatement, createReport } from '@daylit/domain/safety/reports';
+import { getRetryDelayMs } from '@daylit/domain/slidingWindows';
+import { DAY_MS } from '@daylit/domain/time';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { AccountContext } from '../core/context';
 import { readDocuments } from '../core/documents';
@@ -18,6 +20,8 @@ import {
   getTokenName,
   readExistingMember,
 } from './memberTokens';
+
+const REPORT_LIMIT = { maxCalls: SAFETY_LIMITS.maxReportsPerDay, windowMs: DAY_MS };
 
 type ReportInput = ParsedInput<'reportMember'>;
 type ReportSubject = Pick<Report, 'reportedId' | 'reportedName'>;
@@ -38,10 +42,10 @@ export async function reportMember(context: AccountContext, input: ReportInput) 
 async function chargeReportQuota(context: AccountContext, batch: WriteBatch): Promise<void> {
   const snapshot = await getReportQuotas(context).doc(context.userId).get();
   const filingTimes = snapshot.data()?.filingTimes ?? [];
-  const retryAfterMs = getReportDelayMs(filingTimes, context.now);
+  const retryAfterMs = getRetryDelayMs(filingTimes, [REPORT_LIMIT], context.now);
   if (retryAfterMs > 0) throw new Refusal('reportLimit', { retryAfterMs });
   writeIfUnchanged(batch, snapshot, {
-    filingTimes: [...filingTimes, context.now].slice(-SAFETY_LIMITS.maxReportsPerDay),
+    filingTimes: [...filingTimes, context.now].slice(-REPORT_LIMIT.maxCalls),
   });
 }
 

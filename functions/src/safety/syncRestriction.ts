@@ -18,6 +18,19 @@ export async function syncRestriction(context: ServerContext, subjectId: string)
   const restriction = await updateMemberStatus(context, subjectId);
   await syncMemberIndex(context, subjectId);
   if (restriction?.kind === 'ban') await endAllMatches(context, subjectId);
+  if (restriction === null) await deleteLiftedNotice(context, subjectId);
+}
+
+function getRestrictionNoticeRef(context: ServerContext, userId: string) {
+  return getNotices(context).doc(`restriction_${userId}`);
+}
+
+/** The last step, because the notice is what makes `liftSuspensions` repeat an interrupted run. */
+function deleteLiftedNotice(context: ServerContext, userId: string): Promise<void> {
+  return context.firestore.runTransaction(async (transaction) => {
+    const user = (await transaction.get(context.collections.users.doc(userId))).data();
+    if (user?.status === 'active') transaction.delete(getRestrictionNoticeRef(context, userId));
+  });
 }
 
 async function readRestriction(
@@ -32,7 +45,7 @@ async function readRestriction(
 
 function updateMemberStatus(context: ServerContext, userId: string): Promise<Restriction | null> {
   const userRef = context.collections.users.doc(userId);
-  const noticeRef = getNotices(context).doc(`restriction_${userId}`);
+  const noticeRef = getRestrictionNoticeRef(context, userId);
   return context.firestore.runTransaction(async (transaction) => {
     const user = (await transaction.get(userRef)).data();
     if (!user || user.status === 'deleted') return null;
@@ -42,8 +55,6 @@ function updateMemberStatus(context: ServerContext, userId: string): Promise<Res
     if (restriction) {
       const createdAt = context.ports.clock.getTime();
       transaction.set(noticeRef, { ...restriction, id: noticeRef.id, userId, createdAt });
-    } else {
-      transaction.delete(noticeRef);
     }
     return restriction;
   });

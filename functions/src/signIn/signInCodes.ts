@@ -5,7 +5,7 @@ import {
   SIGN_IN_LIMITS,
 } from '@daylit/domain/limits/signIn';
 import { Refusal } from '@daylit/domain/refusal';
-import { getLongestWindowMs, getSendDelayMs } from '@daylit/domain/signIn/sendWindows';
+import { getLongestWindowMs, getRetryDelayMs } from '@daylit/domain/slidingWindows';
 import * as logger from 'firebase-functions/logger';
 import { randomInt } from 'node:crypto';
 import { getCollection } from '../core/collections';
@@ -71,10 +71,10 @@ function assertBelowSendLimits(
   senderLog: SendLog | undefined,
   now: number,
 ): void {
-  const senderDelayMs = getSendDelayMs(senderLog?.sentTimes ?? [], CODE_SENDER_LIMITS, now);
+  const senderDelayMs = getRetryDelayMs(senderLog?.sentTimes ?? [], CODE_SENDER_LIMITS, now);
   if (senderDelayMs > 0) throw new Refusal('rateLimited', { retryAfterMs: senderDelayMs });
 
-  const retryAfterMs = getSendDelayMs(record?.sentTimes ?? [], CODE_DESTINATION_LIMITS, now);
+  const retryAfterMs = getRetryDelayMs(record?.sentTimes ?? [], CODE_DESTINATION_LIMITS, now);
   if (retryAfterMs > 0) throw new Refusal('codeSentRecently', { retryAfterMs });
 }
 
@@ -131,7 +131,7 @@ export async function issueCode(
     await rollBackIssue(context, destination, previousCode);
     throw new Refusal('codeNotSent');
   }
-  return { resendAfterMs: getSendDelayMs(sentTimes, CODE_DESTINATION_LIMITS, now) };
+  return { resendAfterMs: getRetryDelayMs(sentTimes, CODE_DESTINATION_LIMITS, now) };
 }
 
 /** An undelivered code counts against its sender, but not against its destination. */

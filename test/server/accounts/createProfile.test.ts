@@ -1,5 +1,5 @@
 import { decodePosition } from '@daylit/domain/geo/position';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createTestServer, type TestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
 import { CITY_IDS } from './cityIds';
@@ -29,12 +29,12 @@ const createProfile = (changes = {}) =>
   server.call(account, 'createProfile', { ...PROFILE, ...changes });
 const readUser = () => server.readDocument(`users/${account.id}`);
 
-it('stores the center of the cell instead of the device position', async () => {
+test('stores the center of the cell instead of the device position', async () => {
   await createProfile();
   expect((await readUser()).location).toEqual(decodePosition('eycs21'));
 });
 
-it('starts the cooldown for a manual city', async () => {
+test('starts the cooldown for a manual city', async () => {
   await createProfile({ location: { source: 'city', cityId: CITY_IDS.paris } });
   expect(await readUser()).toMatchObject({
     cityName: 'Paris',
@@ -43,7 +43,7 @@ it('starts the cooldown for a manual city', async () => {
   });
 });
 
-it('hides a member who has no photo yet', async () => {
+test('hides a member who has no photo yet', async () => {
   await createProfile();
   await expectRefusal(
     server.call(await server.createMember(), 'getProfile', { userId: account.id }),
@@ -51,18 +51,18 @@ it('hides a member who has no photo yet', async () => {
   );
 });
 
-it('keeps the first birth date', async () => {
+test('keeps the first birth date', async () => {
   await createProfile();
   await createProfile({ birthDate: '1980-01-01' });
   expect((await readUser()).birthDate).toBe('1999-07-04');
 });
 
-it('judges the 18th birthday in the member’s time zone', async () => {
+test('judges the 18th birthday in the member’s time zone', async () => {
   await createProfile({ birthDate: '2009-01-09', timeZone: 'Asia/Tokyo' });
   expect((await readUser()).birthDate).toBe('2009-01-09');
 });
 
-it.each([
+test.each([
   [{ birthDate: '2009-01-09' }, 'underage'],
   [{ birthDate: '2030-01-01' }, 'birthDateInFuture'],
   [{ birthDate: '1099-07-04' }, 'birthDateTooEarly'],
@@ -76,22 +76,22 @@ it.each([
   expect(await readUser()).toBeUndefined();
 });
 
-it('refuses a token that outlived its account', async () => {
+test('refuses a token that outlived its account', async () => {
   await server.auth.deleteUser(account.id);
   await expectRefusal(createProfile(), 'signInRequired');
 });
 
-it('refuses an anonymous account', async () => {
+test('refuses an anonymous account', async () => {
   const { uid } = await server.auth.createUser({});
   await expectRefusal(server.call(uid, 'createProfile', PROFILE), 'signInRequired');
 });
 
-it('refuses an account whose e-mail address is unverified', async () => {
+test('refuses an account whose e-mail address is unverified', async () => {
   await server.auth.updateUser(account.id, { emailVerified: false });
   await expectRefusal(createProfile(), 'emailCodeRequired');
 });
 
-it('accepts an account that has only a phone number', async () => {
+test('accepts an account that has only a phone number', async () => {
   const { uid } = await server.auth.createUser({ phoneNumber: '+351912345678' });
   await server.call(uid, 'createProfile', PROFILE);
   expect(await server.readDocument(`users/${uid}`)).toMatchObject({ name: 'Maya' });

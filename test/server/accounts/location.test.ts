@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daylit/domain/time';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { TOKYO } from '../../../dev/seed/cities';
 import { createTestServer, type TestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
@@ -19,20 +19,20 @@ const setDevicePosition = ({ lat, lng }) =>
   server.call(member, 'setLocation', { location: { source: 'device', lat, lng } });
 const readCityName = async () => (await server.readDocument(`users/${member.id}`)).cityName;
 
-it('moves the member into the decks of the new position', async () => {
+test('moves the member into the decks of the new position', async () => {
   const viewer = await server.createMember({ position: TOKYO });
   await setDevicePosition(TOKYO);
   expect((await server.call(viewer, 'getDeck')).cards.map(({ id }) => id)).toEqual([member.id]);
 });
 
-it('allows a correction within the first hour', async () => {
+test('allows a correction within the first hour', async () => {
   await setCity(CITY_IDS.paris);
   server.clock.advanceTime(59 * MINUTE_MS);
   await setCity(CITY_IDS.tokyo);
   expect(await readCityName()).toBe('Tokyo');
 });
 
-it('does not extend the first hour with a correction', async () => {
+test('does not extend the first hour with a correction', async () => {
   await setCity(CITY_IDS.paris);
   server.clock.advanceTime(59 * MINUTE_MS);
   await setCity(CITY_IDS.tokyo);
@@ -41,20 +41,20 @@ it('does not extend the first hour with a correction', async () => {
   expect(retryAfterMs).toBe(7 * DAY_MS - HOUR_MS);
 });
 
-it('allows a change after 7 days', async () => {
+test('allows a change after 7 days', async () => {
   await setCity(CITY_IDS.paris);
   server.clock.advanceTime(7 * DAY_MS);
   await setCity(CITY_IDS.tokyo);
   expect(await readCityName()).toBe('Tokyo');
 });
 
-it('accepts the current city again during the cooldown', async () => {
+test('accepts the current city again during the cooldown', async () => {
   await setCity(CITY_IDS.paris);
   server.clock.advanceTime(DAY_MS);
   await expect(setCity(CITY_IDS.paris)).resolves.toEqual({});
 });
 
-it('keeps the cooldown across a device position', async () => {
+test('keeps the cooldown across a device position', async () => {
   await setCity(CITY_IDS.paris);
   server.clock.advanceTime(DAY_MS);
   await setDevicePosition(TOKYO);

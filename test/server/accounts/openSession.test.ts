@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createTestServer, type TestServer } from '../../support/createTestServer';
 
 const NOON = Date.parse('2027-01-08T12:00:00Z');
@@ -16,7 +16,7 @@ const openSession = (timeZone = 'Europe/Lisbon') =>
   server.call(member, 'openSession', { timeZone });
 const readCard = () => server.readDocument(`cards/${member.id}`);
 
-it('records the local date and the time of a later visit', async () => {
+test('records the local date and the time of a later visit', async () => {
   server.clock.advanceTime(DAY_MS);
   await openSession();
   expect(await server.readDocument(`users/${member.id}`)).toMatchObject({
@@ -25,13 +25,13 @@ it('records the local date and the time of a later visit', async () => {
   });
 });
 
-it('carries a later visit into the ranking', async () => {
+test('carries a later visit into the ranking', async () => {
   server.clock.advanceTime(DAY_MS);
   await openSession();
   expect((await readCard()).candidate.lastActiveAt).toBe(NOON + DAY_MS);
 });
 
-it('does not rewrite the card when lastActiveAt is unchanged', async () => {
+test('does not rewrite the card when lastActiveAt is unchanged', async () => {
   const { revision } = await readCard();
   server.clock.advanceTime(HOUR_MS);
   await openSession('Pacific/Auckland');

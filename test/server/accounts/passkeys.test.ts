@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@daylit/domain/time';
 import { deleteSignInData } from '@daylit/functions/signIn/deleteSignInData';
 import { range } from 'es-toolkit';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createAuthenticator } from '../../support/createAuthenticator';
 import { createTestServer, type TestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
 import { getTokenUserId } from './getTokenUserId';
+import { countOutcomes } from '../countOutcomes';
 
 let server: TestServer;
 let member;
@@ -34,11 +35,11 @@ async function createAssertion(device = authenticator, origin?) {
   return device.createAssertion((await server.call(null, 'startPasskeySignIn')).options, origin);
 }
 
-it('signs in to the account that added the passkey', async () => {
+test('signs in to the account that added the passkey', async () => {
   expect(getTokenUserId(await finishSignIn(await createAssertion()))).toBe(member.id);
 });
 
-it('lists a passkey with its last use and without its key', async () => {
+test('lists a passkey with its last use and without its key', async () => {
   await finishSignIn(await createAssertion());
   const now = server.clock.getTime();
   expect(await listPasskeys()).toEqual([
@@ -46,68 +47,68 @@ it('lists a passkey with its last use and without its key', async () => {
   ]);
 });
 
-it('refuses a replayed challenge', async () => {
+test('refuses a replayed challenge', async () => {
   const assertion = await createAssertion();
   await finishSignIn(assertion);
   await expectRefusal(finishSignIn(assertion), 'passkeyRejected');
 });
 
-it('accepts one of 5 simultaneous uses of a challenge', async () => {
+test('accepts one of 5 simultaneous uses of a challenge', async () => {
   const assertion = await createAssertion();
-  const outcomes = await Promise.allSettled(range(5).map(() => finishSignIn(assertion)));
-  expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+  const outcomes = await countOutcomes(range(5).map(() => finishSignIn(assertion)));
+  expect(outcomes).toEqual({ accepted: 1, passkeyRejected: 4 });
 });
 
-it('refuses an expired challenge', async () => {
+test('refuses an expired challenge', async () => {
   const assertion = await createAssertion();
   server.clock.advanceTime(5 * MINUTE_MS);
   await expectRefusal(finishSignIn(assertion), 'passkeyRejected');
 });
 
-it('refuses a registration challenge for a sign-in', async () => {
+test('refuses a registration challenge for a sign-in', async () => {
   const { options } = await server.call(member, 'startPasskeyRegistration');
   await expectRefusal(finishSignIn(authenticator.createAssertion(options)), 'passkeyRejected');
 });
 
-it('refuses an assertion made for another origin', async () => {
+test('refuses an assertion made for another origin', async () => {
   await expectRefusal(
     finishSignIn(await createAssertion(authenticator, 'https://other.example')),
     'passkeyRejected',
   );
 });
 
-it('refuses a signature made with another key', async () => {
+test('refuses a signature made with another key', async () => {
   const otherDevice = createAuthenticator(server.context.settings, authenticator.credentialId);
   await expectRefusal(finishSignIn(await createAssertion(otherDevice)), 'passkeyRejected');
 });
 
-it('refuses a removed passkey', async () => {
+test('refuses a removed passkey', async () => {
   await server.call(member, 'removePasskey', { passkeyId: (await listPasskeys())[0].id });
   await expectRefusal(finishSignIn(await createAssertion()), 'passkeyUnknown');
 });
 
-it('refuses the passkey of a deleted Auth account', async () => {
+test('refuses the passkey of a deleted Auth account', async () => {
   await server.auth.deleteUser(member.id);
   await expectRefusal(finishSignIn(await createAssertion()), 'passkeyUnknown');
 });
 
-it('refuses a passkey that predates the account’s e-mail address', async () => {
+test('refuses a passkey that predates the account’s e-mail address', async () => {
   await server.auth.updateUser(member.id, { email: 'new-owner@example.test' });
   await expectRefusal(finishSignIn(await createAssertion()), 'passkeyUnknown');
 });
 
-it('ignores a removal by another member', async () => {
+test('ignores a removal by another member', async () => {
   await server.call(await createMember(), 'removePasskey', {
     passkeyId: (await listPasskeys())[0].id,
   });
   expect(await listPasskeys()).toHaveLength(1);
 });
 
-it('refuses a credential id that another member registered', async () => {
+test('refuses a credential id that another member registered', async () => {
   await expectRefusal(addPasskey(await createMember(), authenticator), 'passkeyRejected');
 });
 
-it('stores a replayed registration once', async () => {
+test('stores a replayed registration once', async () => {
   const registration = await createRegistration(member);
   await server.call(member, 'finishPasskeyRegistration', registration, {
     operationId: 'replayed-id',
@@ -118,12 +119,12 @@ it('stores a replayed registration once', async () => {
   expect(await listPasskeys()).toHaveLength(2);
 });
 
-it('refuses an eleventh passkey', async () => {
+test('refuses an eleventh passkey', async () => {
   await Promise.all(range(9).map(() => addPasskey(member)));
   await expectRefusal(addPasskey(member), 'passkeyLimitReached');
 });
 
-it('deletes passkeys, challenges and code records with the account', async () => {
+test('deletes passkeys, challenges and code records with the account', async () => {
   await server.call(member, 'startPasskeyRegistration');
   await server.call(null, 'requestEmailCode', { email: member.email });
   await deleteSignInData(server.context, member.id);

@@ -7,7 +7,6 @@ import { signStoreEvent } from '../../../dev/billing/signStoreEvent';
 import { createTestServer } from '../../support/createTestServer';
 
 export const PERIOD_MS = 30 * DAY_MS;
-export const TOKYO_CITY_ID = 1850147;
 export const PLAN_ID = 'daylit.plus.monthly';
 export const FIVE_BOOSTS_ID = 'daylit.boosts.5';
 
@@ -66,7 +65,5 @@ export function createBillingServer(portOverrides: Partial<ServerPorts> = {}) {
     readEntitlement: (member: Member) => server.readDocument(`entitlements/${member.id}`),
     readBoostCredits: async (member: Member) =>
       (await server.readDocument(`balances/${member.id}`))?.boosts,
-    readDeckIds: async (member: Member) =>
-      (await server.call(member, 'getDeck')).cards.map((card) => card.id),
   };
 }

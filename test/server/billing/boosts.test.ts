@@ -1,9 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daylit/domain/time';
 import { range } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { MemberOptions } from '../../../dev/seed/createMember';
 import { expectRefusal } from '../../support/expectRefusal';
+import { readDeckIds } from '../discovery/discoveryHelpers';
 import { createBillingServer, FIVE_BOOSTS_ID } from './billingFixtures';
+import { countOutcomes } from '../countOutcomes';
 
 async function createBoostOwner(options: MemberOptions = {}) {
   const server = createBillingServer();
@@ -13,7 +15,7 @@ async function createBoostOwner(options: MemberOptions = {}) {
 }
 
 describe('startBoost', () => {
-  it('refuses a second boost free of charge until 30 minutes have passed', async () => {
+  test('refuses a second boost free of charge until 30 minutes have passed', async () => {
     const { server, owner, startBoost } = await createBoostOwner();
     await startBoost();
     server.clock.advanceTime(30 * MINUTE_MS - 1);
@@ -21,26 +23,26 @@ describe('startBoost', () => {
     expect(await server.readBoostCredits(owner)).toBe(4);
   });
 
-  it('starts a second boost after exactly 30 minutes', async () => {
+  test('starts a second boost after exactly 30 minutes', async () => {
     const { server, startBoost } = await createBoostOwner();
     const { endsAt } = await startBoost();
     server.clock.advanceTime(30 * MINUTE_MS);
     expect(await startBoost()).toMatchObject({ endsAt: endsAt + 30 * MINUTE_MS });
   });
 
-  it.each([
+  test.each([
     { plan: 'free member', expectedCredits: 4 },
     { plan: 'subscriber', expectedCredits: 5 },
   ])('starts and spends one of 20 simultaneous boosts of a $plan', async (testCase) => {
     const { server, owner, startBoost } = await createBoostOwner();
     if (testCase.plan === 'subscriber') await server.purchaseProduct(owner);
-    const results = await Promise.allSettled(range(20).map(startBoost));
-    expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+    const outcomes = await countOutcomes(range(20).map(startBoost));
+    expect(outcomes).toEqual({ accepted: 1, boostRunning: 19 });
     expect((await server.collections.boosts.get()).size).toBe(1);
     expect(await server.readBoostCredits(owner)).toBe(testCase.expectedCredits);
   });
 
-  it('returns the first result for a replay after the boost has ended', async () => {
+  test('returns the first result for a replay after the boost has ended', async () => {
     const { server, owner } = await createBoostOwner();
     const sendRequest = () => server.call(owner, 'startBoost', {}, { operationId: 'boost-0001' });
     const result = await sendRequest();
@@ -49,18 +51,15 @@ describe('startBoost', () => {
     expect(await server.readBoostCredits(owner)).toBe(4);
   });
 
-  it('leaves a balance of zero when it races the refund of the last credit', async () => {
+  test('leaves a balance of zero when it races the refund of the last credit', async () => {
     const server = createBillingServer();
     const owner = await server.createMember();
     const payment = await server.purchaseProduct(owner, 'daylit.boosts.1');
-    await Promise.allSettled([
-      server.call(owner, 'startBoost'),
-      server.sendFollowUp(payment, 'refund'),
-    ]);
+    await countOutcomes([server.call(owner, 'startBoost'), server.sendFollowUp(payment, 'refund')]);
     expect(await server.readBoostCredits(owner)).toBe(0);
   });
 
-  it('is refused free of charge while incognito', async () => {
+  test('is refused free of charge while incognito', async () => {
     const { server, owner, startBoost } = await createBoostOwner();
     await server.purchaseProduct(owner);
     await server.call(owner, 'setIncognito', { enabled: true });
@@ -68,26 +67,26 @@ describe('startBoost', () => {
     expect(await server.readEntitlement(owner)).toMatchObject({ lastWeeklyBoostAt: null });
   });
 
-  it('is refused free of charge without a live photo', async () => {
+  test('is refused free of charge without a live photo', async () => {
     const { server, owner, startBoost } = await createBoostOwner({ photoAgesInDays: [91] });
     await expectRefusal(startBoost(), 'noLivePhoto');
     expect(await server.readBoostCredits(owner)).toBe(5);
   });
 
-  it('ranks the member above a nearer one only while it runs', async () => {
+  test('ranks the member above a nearer one only while it runs', async () => {
     const { server, owner, startBoost } = await createBoostOwner({
       position: { lat: 39, lng: -9.14 },
     });
     const [viewer, neighbor] = await Promise.all([server.createMember(), server.createMember()]);
     await startBoost();
-    expect(await server.readDeckIds(viewer)).toEqual([owner.id, neighbor.id]);
+    expect(await readDeckIds(server, viewer)).toEqual([owner.id, neighbor.id]);
     server.clock.advanceTime(30 * MINUTE_MS);
-    expect(await server.readDeckIds(viewer)).toEqual([neighbor.id, owner.id]);
+    expect(await readDeckIds(server, viewer)).toEqual([neighbor.id, owner.id]);
   });
 });
 
 describe('the weekly boost', () => {
-  it.each([
+  test.each([
     { rule: 'is spent before bought ones', boostDays: [0], expectedCredits: 5 },
     { rule: 'is given once per window', boostDays: [0, 6], expectedCredits: 4 },
     { rule: 'returns 7 days after the start', boostDays: [6, 7], expectedCredits: 5 },
@@ -102,7 +101,7 @@ describe('the weekly boost', () => {
     expect(await server.readBoostCredits(owner)).toBe(expectedCredits);
   });
 
-  it('is not given again by restoring the subscription', async () => {
+  test('is not given again by restoring the subscription', async () => {
     const { server, owner, startBoost } = await createBoostOwner();
     const payment = await server.purchaseProduct(owner);
     await startBoost();
@@ -114,7 +113,7 @@ describe('the weekly boost', () => {
 });
 
 describe('countBoostLikes', () => {
-  it('returns only the number of likes that arrived while the boost ran', async () => {
+  test('returns only the number of likes that arrived while the boost ran', async () => {
     const { server, owner, startBoost } = await createBoostOwner();
     const receiveSwipe = async (kind: string) =>
       server.call(await server.createMember(), 'sendSwipe', { toId: owner.id, kind });
@@ -127,7 +126,7 @@ describe('countBoostLikes', () => {
     expect(await server.call(owner, 'countBoostLikes', { boostId })).toEqual({ likeCount: 2 });
   });
 
-  it("refuses another member's boost", async () => {
+  test("refuses another member's boost", async () => {
     const { server, startBoost } = await createBoostOwner();
     const { boostId } = await startBoost();
     const other = await server.createMember();

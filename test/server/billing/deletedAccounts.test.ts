@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createBillingServer, FIVE_BOOSTS_ID, type BillingServer } from './billingFixtures';
 
@@ -22,20 +22,20 @@ async function serializeBillingData({ firestore }: BillingServer) {
   return JSON.stringify(documents.map((document) => [document.id, document.data()]));
 }
 
-it('keeps neither the user id nor a store transaction id', async () => {
+test('keeps neither the user id nor a store transaction id', async () => {
   const { server, buyer, subscription, pack } = await createDeletedBuyer();
   const identifiers = [buyer.id, subscription.transactionId, pack.transactionId];
   expect(await serializeBillingData(server)).not.toMatch(new RegExp(identifiers.join('|')));
 });
 
-it('does not store the user id from a later store event', async () => {
+test('does not store the user id from a later store event', async () => {
   const { server, buyer, subscription } = await createDeletedBuyer();
   await server.sendFollowUp(subscription, 'renewal');
   await server.sendWebhook(server.createPayment(buyer, FIVE_BOOSTS_ID));
   expect(await serializeBillingData(server)).not.toContain(buyer.id);
 });
 
-it('restores the subscription to a new account, with a renewal made in between', async () => {
+test('restores the subscription to a new account, with a renewal made in between', async () => {
   const { server, successor, subscription } = await createDeletedBuyer();
   const renewal = server.createFollowUp(subscription, 'renewal');
   await server.sendWebhook(renewal);
@@ -46,33 +46,33 @@ it('restores the subscription to a new account, with a renewal made in between',
   });
 });
 
-it('applies later store events to the account that restored it', async () => {
+test('applies later store events to the account that restored it', async () => {
   const { server, successor, subscription } = await createDeletedBuyer();
   await server.redeemEvent(successor, subscription);
   await server.sendFollowUp(subscription, 'refund');
   expect(await server.readEntitlement(successor)).toMatchObject({ subscribed: false });
 });
 
-it('does not give the spent weekly boost again to the account that restored it', async () => {
+test('does not give the spent weekly boost again to the account that restored it', async () => {
   const { server, successor, subscription } = await createDeletedBuyer();
   await server.redeemEvent(successor, subscription);
   await expectRefusal(server.call(successor, 'startBoost'), 'noCredit');
 });
 
-it('restores a subscription to one account only', async () => {
+test('restores a subscription to one account only', async () => {
   const { server, successor, subscription } = await createDeletedBuyer();
   await server.redeemEvent(successor, subscription);
   const other = await server.createMember();
   await expectRefusal(server.redeemEvent(other, subscription), 'purchaseOfOtherAccount');
 });
 
-it('does not credit a delivered pack again', async () => {
+test('does not credit a delivered pack again', async () => {
   const { server, successor, pack } = await createDeletedBuyer();
   await server.redeemEvent(successor, pack);
   expect(await server.readBoostCredits(successor)).toBe(0);
 });
 
-it('credits a pack that was paid for but never delivered', async () => {
+test('credits a pack that was paid for but never delivered', async () => {
   const { server, buyer, successor } = await createDeletedBuyer();
   await server.redeemEvent(successor, server.createPayment(buyer, FIVE_BOOSTS_ID));
   expect(await server.readBoostCredits(successor)).toBe(5);

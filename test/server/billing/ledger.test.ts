@@ -2,7 +2,7 @@ import { PACKS } from '@daylit/domain/billing/products';
 import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
 import { handleStoreRequest } from '@daylit/functions/billing/cloudFunctions';
 import { range } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { signStoreEvent } from '../../../dev/billing/signStoreEvent';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createBillingServer, FIVE_BOOSTS_ID, PERIOD_MS, PLAN_ID } from './billingFixtures';
@@ -18,7 +18,7 @@ function listPermutations<Item>(items: Item[]): Item[][] {
 }
 
 describe('packs', () => {
-  it.each(PACKS)('credits $quantity $benefit for $id', async ({ id, benefit, quantity }) => {
+  test.each(PACKS)('credits $quantity $benefit for $id', async ({ id, benefit, quantity }) => {
     const buyer = await createBuyer();
     await server.purchaseProduct(buyer, id);
     expect(await server.readDocument(`balances/${buyer.id}`)).toMatchObject({
@@ -26,7 +26,7 @@ describe('packs', () => {
     });
   });
 
-  it('credits a transaction once when the app and the store send it simultaneously', async () => {
+  test('credits a transaction once when the app and the store send it simultaneously', async () => {
     const buyer = await createBuyer();
     const payment = server.createPayment(buyer, FIVE_BOOSTS_ID);
     await Promise.all(
@@ -35,20 +35,20 @@ describe('packs', () => {
     expect(await server.readBoostCredits(buyer)).toBe(5);
   });
 
-  it('credits each of several simultaneous purchases', async () => {
+  test('credits each of several simultaneous purchases', async () => {
     const buyer = await createBuyer();
     await Promise.all(range(6).map(() => server.purchaseProduct(buyer, FIVE_BOOSTS_ID)));
     expect(await server.readBoostCredits(buyer)).toBe(30);
   });
 
-  it.each(['cancellation', 'expiry'])('credits nothing for the %s of a payment', async (type) => {
+  test.each(['cancellation', 'expiry'])('credits nothing for the %s of a payment', async (type) => {
     const buyer = await createBuyer();
     const event = server.createFollowUp(server.createPayment(buyer, FIVE_BOOSTS_ID), type);
     expect(await server.redeemEvent(buyer, event)).toEqual({ isGranted: false });
     expect(await server.readBoostCredits(buyer)).toBe(0);
   });
 
-  it('delivers to a suspended member', async () => {
+  test('delivers to a suspended member', async () => {
     const buyer = await createBuyer();
     await server.collections.users.doc(buyer.id).update({ status: 'suspended' });
     await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
@@ -57,7 +57,7 @@ describe('packs', () => {
 });
 
 describe('pack refunds', () => {
-  it('stops at zero when part of the pack is spent', async () => {
+  test('stops at zero when part of the pack is spent', async () => {
     const buyer = await server.createMember();
     const payment = await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
     await server.call(buyer, 'startBoost');
@@ -65,7 +65,7 @@ describe('pack refunds', () => {
     expect(await server.readBoostCredits(buyer)).toBe(0);
   });
 
-  it('leaves a later pack whole', async () => {
+  test('leaves a later pack whole', async () => {
     const buyer = await server.createMember();
     const payment = await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
     await server.call(buyer, 'startBoost');
@@ -75,7 +75,7 @@ describe('pack refunds', () => {
     expect(await server.readBoostCredits(buyer)).toBe(5);
   });
 
-  it('applies a repeated refund once', async () => {
+  test('applies a repeated refund once', async () => {
     const buyer = await createBuyer();
     await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
     const payment = await server.purchaseProduct(buyer, FIVE_BOOSTS_ID);
@@ -85,7 +85,7 @@ describe('pack refunds', () => {
     expect(await server.readBoostCredits(buyer)).toBe(5);
   });
 
-  it('credits nothing for a purchase that arrives after its refund', async () => {
+  test('credits nothing for a purchase that arrives after its refund', async () => {
     const buyer = await createBuyer();
     const payment = server.createPayment(buyer, FIVE_BOOSTS_ID);
     await server.sendFollowUp(payment, 'refund');
@@ -95,13 +95,13 @@ describe('pack refunds', () => {
 });
 
 describe('subscriptions', () => {
-  it('grants the period that was paid for', async () => {
+  test('grants the period that was paid for', async () => {
     const buyer = await createBuyer();
     const { expiresAt } = await server.purchaseProduct(buyer);
     expect(await server.readEntitlement(buyer)).toMatchObject({ subscribed: true, expiresAt });
   });
 
-  it('grants a resubscription that reuses the original transaction id of another account', async () => {
+  test('grants a resubscription that reuses the original transaction id of another account', async () => {
     const [earlierBuyer, buyer] = await Promise.all([createBuyer(), createBuyer()]);
     const earlierPayment = await server.purchaseProduct(earlierBuyer);
     await server.sendFollowUp(earlierPayment, 'expiry');
@@ -111,14 +111,14 @@ describe('subscriptions', () => {
     expect(await server.readEntitlement(earlierBuyer)).toMatchObject({ subscribed: false });
   });
 
-  it('keeps a new subscription that races the refund of an older one', async () => {
+  test('keeps a new subscription that races the refund of an older one', async () => {
     const buyer = await createBuyer();
     const older = await server.purchaseProduct(buyer);
     await Promise.all([server.sendFollowUp(older, 'refund'), server.purchaseProduct(buyer)]);
     expect(await server.readEntitlement(buyer)).toMatchObject({ subscribed: true });
   });
 
-  it.each([
+  test.each([
     { refundedPeriod: 'first', subscribed: true, lifetimeMs: 2 * PERIOD_MS },
     { refundedPeriod: 'second', subscribed: false, lifetimeMs: 3 * DAY_MS },
   ])(
@@ -161,7 +161,7 @@ describe.each([PLAN_ID, FIVE_BOOSTS_ID])('a refused event for %s', (productId) =
     expect(await server.readBoostCredits(member)).toBe(0);
   }
 
-  it('grants nothing with the signature of a cheaper purchase', async () => {
+  test('grants nothing with the signature of a cheaper purchase', async () => {
     const buyer = await createBuyer();
     const [body] = signStoreEvent(server.createPayment(buyer, productId)).split('.');
     const [, signature] = signStoreEvent(server.createPayment(buyer, 'daylit.games.5')).split('.');
@@ -172,7 +172,7 @@ describe.each([PLAN_ID, FIVE_BOOSTS_ID])('a refused event for %s', (productId) =
     await expectNoGrant(buyer);
   });
 
-  it.each(['before', 'after'])('grants another account nothing %s delivery', async (timing) => {
+  test.each(['before', 'after'])('grants another account nothing %s delivery', async (timing) => {
     const [buyer, other] = await Promise.all([createBuyer(), createBuyer()]);
     const payment = server.createPayment(buyer, productId);
     if (timing === 'after') await server.redeemEvent(buyer, payment);
@@ -181,7 +181,7 @@ describe.each([PLAN_ID, FIVE_BOOSTS_ID])('a refused event for %s', (productId) =
   });
 });
 
-it('refuses a product that is not in the catalog as unavailable', async () => {
+test('refuses a product that is not in the catalog as unavailable', async () => {
   await expectRefusal(server.purchaseProduct(await createBuyer(), 'daylit.unknown'), 'unavailable');
 });
 
@@ -190,7 +190,7 @@ describe('the store webhook', () => {
     return handleStoreRequest(async () => context, { method, rawBody: Buffer.from(body) });
   }
 
-  it('delivers a purchase that the app never sent', async () => {
+  test('delivers a purchase that the app never sent', async () => {
     const buyer = await createBuyer();
     expect(await sendRequest(signStoreEvent(server.createPayment(buyer, FIVE_BOOSTS_ID)))).toBe(
       204,
@@ -198,19 +198,19 @@ describe('the store webhook', () => {
     expect(await server.readBoostCredits(buyer)).toBe(5);
   });
 
-  it('answers 400 to an unsigned body', async () => {
+  test('answers 400 to an unsigned body', async () => {
     expect(await sendRequest(JSON.stringify(server.createPayment({ id: 'sam' })))).toBe(400);
   });
 
-  it('answers 405 to a GET', async () => {
+  test('answers 405 to a GET', async () => {
     expect(await sendRequest('', { method: 'GET' })).toBe(405);
   });
 
-  it('answers 413 to an oversized body', async () => {
+  test('answers 413 to an oversized body', async () => {
     expect(await sendRequest('x'.repeat(100_000))).toBe(413);
   });
 
-  it('answers 503 without a verifier, so that the store resends', async () => {
+  test('answers 503 without a verifier, so that the store resends', async () => {
     const { context } = createBillingServer({ billingVerifier: null });
     const body = signStoreEvent(server.createPayment({ id: 'sam' }));
     expect(await sendRequest(body, { context })).toBe(503);

@@ -1,5 +1,5 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createRulesEnvironment } from '../../support/createRulesEnvironment';
 import { createTestServer } from '../../support/createTestServer';
 
@@ -17,13 +17,13 @@ async function createFreeMember() {
   };
 }
 
-it('gives a free member a count and nothing else', async () => {
+test('gives a free member a count and nothing else', async () => {
   const { server, member, receiveLike } = await createFreeMember();
   await receiveLike();
   expect(await server.call(member, 'countLikedYou')).toEqual({ count: 1, hasMore: false });
 });
 
-it('names the liker in no document that a free member can read', async () => {
+test('names the liker in no document that a free member can read', async () => {
   const { server, member, liker, client, receiveLike } = await createFreeMember();
   await receiveLike();
   const collections = await server.firestore.listCollections();
@@ -36,7 +36,7 @@ it('names the liker in no document that a free member can read', async () => {
   expect(readableText).not.toContain(liker.id);
 });
 
-it('denies a query for the swipes aimed at the member', async () => {
+test('denies a query for the swipes aimed at the member', async () => {
   const { member, client, receiveLike } = await createFreeMember();
   await receiveLike();
   await assertFails(client.collection('swipes').where('toId', '==', member.id).get());

@@ -3,10 +3,11 @@ import { PERKS, type Perk } from '@daylit/domain/model/billing';
 import type { RefusalCode } from '@daylit/domain/contract/refusalMessages';
 import { HOUR_MS } from '@daylit/domain/time';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createRulesEnvironment } from '../../support/createRulesEnvironment';
 import { expectRefusal } from '../../support/expectRefusal';
-import { createBillingServer, PERIOD_MS, TOKYO_CITY_ID } from './billingFixtures';
+import { CITY_IDS } from '../accounts/cityIds';
+import { createBillingServer, PERIOD_MS } from './billingFixtures';
 
 type Member = { id: string };
 
@@ -120,7 +121,7 @@ const PERK_CASES: Record<Perk, PerkCase> = {
   },
   travel: {
     async callApi(member) {
-      await server.call(member, 'startTravel', { cityId: TOKYO_CITY_ID });
+      await server.call(member, 'startTravel', { cityId: CITY_IDS.tokyo });
       return server.readUser(member);
     },
     expectedEffect: { travelCityName: 'Tokyo' },
@@ -142,7 +143,7 @@ describe.each(MEMBERSHIPS)('a $state member', ({ hasPerks, applyEvents }) => {
     return member;
   }
 
-  it.each(PERKS)(`${hasPerks ? 'gets' : 'is refused'} %s through the API`, async (perk) => {
+  test.each(PERKS)(`${hasPerks ? 'gets' : 'is refused'} %s through the API`, async (perk) => {
     const { callApi, expectedEffect, refusalCode } = PERK_CASES[perk];
     const members = await Promise.all([createMember(), server.createMember({ name: 'Noor' })]);
     if (hasPerks) expect(await callApi(...members)).toMatchObject(expectedEffect);
@@ -159,16 +160,16 @@ describe.each(MEMBERSHIPS)('a $state member', ({ hasPerks, applyEvents }) => {
       await server.call(member, 'sendSwipe', { toId: PASSED_MEMBER_ID, kind: 'pass' });
     });
 
-    it.each(PERKS)('cannot get %s by a direct write', async (perk) => {
+    test.each(PERKS)('cannot get %s by a direct write', async (perk) => {
       for (const [path, data] of PERK_CASES[perk].listWrites(member.id)) {
         await assertFails(writeDocument(path, data));
       }
     });
 
-    it('can write a free field directly', () =>
+    test('can write a free field directly', () =>
       assertSucceeds(writeDocument(`users/${member.id}`, { prefs: { distanceKm: 20 } })));
 
-    it.each(['setHardFilters', 'setIncognito', 'endTravel'] as const)(
+    test.each(['setHardFilters', 'setIncognito', 'endTravel'] as const)(
       'can switch off with %s',
       (operation) =>
         expect(server.call(member, operation, { enabled: false })).resolves.toEqual({}),

@@ -1,19 +1,15 @@
 import { getMessages } from '@daylit/functions/chat/collections';
 import { handleNewMessage } from '@daylit/functions/chat/handleNewMessage';
-import { getPushTokens } from '@daylit/functions/notifications/pushTokens';
 import { randomUUID } from 'node:crypto';
 import { buildTextMessage } from '../../../dev/seed/seedMessages';
 import { createMatchedPair } from '../../support/chatFixtures';
 import { createTestServer } from '../../support/createTestServer';
 
-/** A server with Sam and Maya matched, each with a push token. */
+/** A server with Sam and Maya matched. */
 export async function createChat(mayaOptions = {}) {
   const server = createTestServer();
   const { context } = server;
   const { sam, maya, matchId } = await createMatchedPair(server, mayaOptions);
-  for (const { id } of [sam, maya]) {
-    await getPushTokens(context).doc(id).set({ userId: id, token: id });
-  }
 
   /** Stores a text message without running the trigger, and returns its id. */
   async function storeText(sender, sentAt: number, text = 'Hello') {
@@ -34,6 +30,5 @@ export async function createChat(mayaOptions = {}) {
     readMatch: () => server.readDocument(`matches/${matchId}`),
     runTrigger: async (messageId: string) =>
       handleNewMessage(context, await readMessage(messageId)),
-    listPushes: () => server.pushSender.sent.map(({ message }) => message),
   };
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   buildGuessStory,
   setMemberStatus,
@@ -8,13 +8,10 @@ import {
 } from '../../support/chatFixtures';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createChat } from './chatHelpers';
+import { countOutcomes } from '../countOutcomes';
 
 async function readCreditCount(server, member) {
   return (await server.readDocument(`balances/${member.id}`)).games;
-}
-
-function countFulfilled(outcomes) {
-  return outcomes.filter(({ status }) => status === 'fulfilled').length;
 }
 
 describe('answering', () => {
@@ -26,7 +23,7 @@ describe('answering', () => {
     return { ...chat, messageId, answerGame };
   }
 
-  it('keeps the solution out of an open game', async () => {
+  test('keeps the solution out of an open game', async () => {
     const { sam, matchId, messageId, readMessage } = await createOpenGame();
     expect(await readMessage(messageId)).toEqual({
       id: messageId,
@@ -42,7 +39,7 @@ describe('answering', () => {
     });
   });
 
-  it('publishes the solution with the answer', async () => {
+  test('publishes the solution with the answer', async () => {
     const { sam, maya, messageId, readMessage, answerGame } = await createOpenGame();
     await answerGame(maya, [2]);
     expect(await readMessage(messageId)).toMatchObject({
@@ -51,34 +48,34 @@ describe('answering', () => {
     });
   });
 
-  it('refuses the sender', async () => {
+  test('refuses the sender', async () => {
     const { sam, answerGame } = await createOpenGame();
     await expectRefusal(answerGame(sam), 'ownGame');
   });
 
-  it('refuses a second answer', async () => {
+  test('refuses a second answer', async () => {
     const { maya, answerGame } = await createOpenGame();
     await answerGame(maya, [0]);
     await expectRefusal(answerGame(maya, [1]), 'gameAlreadyAnswered');
   });
 
-  it('accepts one of three simultaneous answers', async () => {
+  test('accepts one of three simultaneous answers', async () => {
     const { maya, answerGame } = await createOpenGame();
     const answers = [0, 1, 2].map((choice) => answerGame(maya, [choice]));
-    expect(countFulfilled(await Promise.allSettled(answers))).toBe(1);
+    expect(await countOutcomes(answers)).toEqual({ accepted: 1, gameAlreadyAnswered: 2 });
   });
 
-  it('refuses an option that does not exist', async () => {
+  test('refuses an option that does not exist', async () => {
     const { maya, answerGame } = await createOpenGame();
     await expectRefusal(answerGame(maya, [3]), 'incompleteAnswer');
   });
 
-  it('refuses a stranger', async () => {
+  test('refuses a stranger', async () => {
     const { server, answerGame } = await createOpenGame();
     await expectRefusal(answerGame(await server.createMember()), 'conversationEnded');
   });
 
-  it('refuses an ex-match', async () => {
+  test('refuses an ex-match', async () => {
     const { server, sam, maya, answerGame } = await createOpenGame();
     await server.call(sam, 'unmatchMember', { userId: maya.id });
     await expectRefusal(answerGame(maya), 'conversationEnded');
@@ -86,19 +83,19 @@ describe('answering', () => {
 });
 
 describe('starting', () => {
-  it('refuses a stranger', async () => {
+  test('refuses a stranger', async () => {
     const { server, matchId } = await createChat();
     const stranger = await server.createMember();
     await expectRefusal(startGame(server, stranger, matchId), 'conversationEnded');
   });
 
-  it('refuses while the peer is suspended', async () => {
+  test('refuses while the peer is suspended', async () => {
     const { server, sam, maya, matchId } = await createChat();
     await setMemberStatus(server, maya, 'suspended');
     await expectRefusal(startGame(server, sam, matchId), 'peerUnavailable');
   });
 
-  it('refuses an operation id that is the id of another message', async () => {
+  test('refuses an operation id that is the id of another message', async () => {
     const { server, sam, maya, matchId, storeText } = await createChat();
     const operationId = await storeText(maya, 1000);
     const input = { matchId, setup: TWO_TRUTHS, canSpendCredit: false };
@@ -114,18 +111,18 @@ describe('cost', () => {
     return chat;
   }
 
-  it('is nothing for the first round of another game', async () => {
+  test('is nothing for the first round of another game', async () => {
     const { server, sam, matchId } = await createChatWithUsedRound(1);
     await startGame(server, sam, matchId, THIS_OR_THAT);
     expect(await readCreditCount(server, sam)).toBe(1);
   });
 
-  it("is nothing for the peer's first round of the same game", async () => {
+  test("is nothing for the peer's first round of the same game", async () => {
     const { server, maya, matchId } = await createChatWithUsedRound(0);
     await expect(startGame(server, maya, matchId)).resolves.toEqual(expect.any(String));
   });
 
-  it('is one credit for a second round, even when it is replayed', async () => {
+  test('is one credit for a second round, even when it is replayed', async () => {
     const { server, sam, matchId } = await createChatWithUsedRound(2);
     const input = { matchId, setup: TWO_TRUTHS, canSpendCredit: true };
     const options = { operationId: 'second-round' };
@@ -134,19 +131,19 @@ describe('cost', () => {
     expect(await readCreditCount(server, sam)).toBe(1);
   });
 
-  it('refuses a second round without a credit', async () => {
+  test('refuses a second round without a credit', async () => {
     const { server, sam, matchId } = await createChatWithUsedRound(0);
     await expectRefusal(startGame(server, sam, matchId), 'noCredit');
   });
 
-  it('spends no credit on a game that was offered as free', async () => {
+  test('spends no credit on a game that was offered as free', async () => {
     const { server, sam, matchId } = await createChatWithUsedRound(1);
     const input = { matchId, setup: TWO_TRUTHS, canSpendCredit: false };
     await expectRefusal(server.call(sam, 'startGame', input), 'gameNotFree');
     expect(await readCreditCount(server, sam)).toBe(1);
   });
 
-  it.each([
+  test.each([
     { level: 1, revokedAt: null, remainingCount: 0 },
     { level: 2, revokedAt: null, remainingCount: 1 },
     { level: 2, revokedAt: 1, remainingCount: 0 },
@@ -162,10 +159,10 @@ describe('cost', () => {
     },
   );
 
-  it('gives simultaneous starts one free round', async () => {
+  test('gives simultaneous starts one free round', async () => {
     const { server, sam, matchId } = await createChat();
     const starts = [1, 2, 3].map(() => startGame(server, sam, matchId));
-    expect(countFulfilled(await Promise.allSettled(starts))).toBe(1);
+    expect(await countOutcomes(starts)).toEqual({ accepted: 1, noCredit: 2 });
   });
 });
 
@@ -181,7 +178,7 @@ describe('Guess the Story', () => {
     return { ...chat, canSeePhoto };
   }
 
-  it('survives the removal of its photo', async () => {
+  test('survives the removal of its photo', async () => {
     const { server, sam, maya, canSeePhoto } = await createStory();
     const [id] = maya.uploadIds;
     const { storagePath } = await server.readDocument(`uploads/${id}`);
@@ -191,18 +188,18 @@ describe('Guess the Story', () => {
     expect(server.mediaStore.files.has(storagePath)).toBe(true);
   });
 
-  it('hides the photo from a stranger', async () => {
+  test('hides the photo from a stranger', async () => {
     const { server, canSeePhoto } = await createStory();
     expect(await canSeePhoto(await server.createMember())).toBe(false);
   });
 
-  it('hides the photo from an ex-match', async () => {
+  test('hides the photo from an ex-match', async () => {
     const { server, sam, maya, canSeePhoto } = await createStory();
     await server.call(maya, 'unmatchMember', { userId: sam.id });
     expect(await canSeePhoto(sam)).toBe(false);
   });
 
-  it("refuses another member's photo", async () => {
+  test("refuses another member's photo", async () => {
     const { server, sam, maya, matchId } = await createChat({ uploadCount: 1 });
     const setup = buildGuessStory(maya.uploadIds[0]);
     await expectRefusal(startGame(server, sam, matchId, setup), 'photoNotFound');

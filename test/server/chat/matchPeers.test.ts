@@ -1,5 +1,5 @@
 import { PHOTO_LIMITS } from '@daylit/domain/limits/photos';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { setMemberStatus } from '../../support/chatFixtures';
 import { createChat } from './chatHelpers';
 
@@ -7,7 +7,7 @@ async function getPeers(server, member, matchId: string) {
   return (await server.call(member, 'getMatchPeers', { matchIds: [matchId] })).peers;
 }
 
-it('returns only the name, badges and main photo of a match', async () => {
+test('returns only the name, badges and main photo of a match', async () => {
   const { server, sam, maya, matchId } = await createChat();
   expect(await getPeers(server, sam, matchId)).toEqual([
     {
@@ -20,7 +20,7 @@ it('returns only the name, badges and main photo of a match', async () => {
   ]);
 });
 
-it('returns a match whose photos have all expired', async () => {
+test('returns a match whose photos have all expired', async () => {
   const { server, sam, matchId } = await createChat();
   server.clock.advanceTime(PHOTO_LIMITS.lifetimeMs);
   expect(await getPeers(server, sam, matchId)).toMatchObject([
@@ -28,7 +28,7 @@ it('returns a match whose photos have all expired', async () => {
   ]);
 });
 
-it('returns only the name of a suspended match', async () => {
+test('returns only the name of a suspended match', async () => {
   const { server, sam, maya, matchId } = await createChat();
   await setMemberStatus(server, maya, 'suspended');
   expect(await getPeers(server, sam, matchId)).toEqual([
@@ -36,13 +36,13 @@ it('returns only the name of a suspended match', async () => {
   ]);
 });
 
-it('omits an ended match', async () => {
+test('omits an ended match', async () => {
   const { server, sam, maya, matchId } = await createChat();
   await server.call(maya, 'unmatchMember', { userId: sam.id });
   expect(await getPeers(server, sam, matchId)).toEqual([]);
 });
 
-it("omits other members' matches", async () => {
+test("omits other members' matches", async () => {
   const { server, matchId } = await createChat();
   expect(await getPeers(server, await server.createMember(), matchId)).toEqual([]);
 });

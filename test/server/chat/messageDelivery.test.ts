@@ -2,7 +2,7 @@ import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import { readQuery } from '@daylit/functions/core/documents';
 import { range } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import * as apiClient from '../../../src/services/apiClient';
 import { deliverMessage } from '../../../src/store/conversations/deliverMessage';
 import { setMemberStatus } from '../../support/chatFixtures';
@@ -49,7 +49,7 @@ async function createSender() {
   };
 }
 
-it('stores a burst in order without calling the server', async () => {
+test('stores a burst in order without calling the server', async () => {
   const { sendText, readTexts, requestSpy } = await createSender();
   const texts = range(12).map(String);
   for (const text of texts) await sendText(text);
@@ -57,27 +57,27 @@ it('stores a burst in order without calling the server', async () => {
   expect(requestSpy).not.toHaveBeenCalled();
 });
 
-it('counts a resend after a lost acknowledgement as delivered', async () => {
+test('counts a resend after a lost acknowledgement as delivered', async () => {
   const { sendText, readTexts } = await createSender();
   await sendText('A');
   await sendText('A');
   expect(await readTexts()).toEqual(['A']);
 });
 
-it('counts that resend as delivered even when the match has ended since', async () => {
+test('counts that resend as delivered even when the match has ended since', async () => {
   const { server, sam, maya, sendText } = await createSender();
   await sendText('A');
   await server.call(maya, 'unmatchMember', { userId: sam.id });
   await expect(sendText('A')).resolves.toBeUndefined();
 });
 
-it('names an ended conversation as the cause of a denial', async () => {
+test('names an ended conversation as the cause of a denial', async () => {
   const { server, sam, maya, sendText } = await createSender();
   await server.call(maya, 'unmatchMember', { userId: sam.id });
   await expectRefusal(sendText('A'), 'conversationEnded');
 });
 
-it.each([
+test.each([
   ['maya', 'peerUnavailable'],
   ['sam', 'accountSuspended'],
 ])('refuses while %s is suspended with %s', async (memberName, code) => {
@@ -86,12 +86,12 @@ it.each([
   await expectRefusal(sender.sendText('A'), code);
 });
 
-it('stops retrying a message that the rules never accept', async () => {
+test('stops retrying a message that the rules never accept', async () => {
   const { sendText } = await createSender();
   await expectRefusal(sendText('A', 'a'.repeat(maxMessageLength + 1)), 'messageRejected');
 });
 
-it('drains a queue across a counter that filled up slowly', async () => {
+test('drains a queue across a counter that filled up slowly', async () => {
   const { server, sendText, setCounter, readTexts } = await createSender();
   const resetAt = server.clock.getTime() - messageWindowMs;
   await setCounter({ messageCount: maxMessagesPerWindow - 1, resetAt });
@@ -99,7 +99,7 @@ it('drains a queue across a counter that filled up slowly', async () => {
   expect(await readTexts()).toEqual(['A', 'B', 'C']);
 });
 
-it('says how long to wait when the counter filled up within the window', async () => {
+test('says how long to wait when the counter filled up within the window', async () => {
   const { server, sendText, setCounter } = await createSender();
   await setCounter({ messageCount: maxMessagesPerWindow, resetAt: server.clock.getTime() - 1000 });
   const refusal = await expectRefusal(sendText('A'), 'messageLimit');

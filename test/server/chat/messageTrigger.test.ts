@@ -1,8 +1,16 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startGame } from '../../support/chatFixtures';
 import { createChat } from './chatHelpers';
 
-it.each([
+async function createChatWithDevices() {
+  const chat = await createChat();
+  const { server, sam, maya } = chat;
+  for (const member of [sam, maya])
+    await server.call(member, 'registerPushToken', { token: member.id });
+  return { ...chat, listPushes: () => server.pushSender.sent.map(({ message }) => message) };
+}
+
+test.each([
   ['in order', [0, 1, 2, 3]],
   ['in reverse', [3, 2, 1, 0]],
   ['with the replies first', [1, 3, 2, 0]],
@@ -25,7 +33,7 @@ it.each([
   });
 });
 
-it('loses no update when events run simultaneously', async () => {
+test('loses no update when events run simultaneously', async () => {
   const { sam, maya, storeText, runTrigger, readMatch } = await createChat();
   const messageIds = await Promise.all(
     [sam, maya, sam, maya].map((sender, index) => storeText(sender, (index + 1) * 1000)),
@@ -37,7 +45,7 @@ it('loses no update when events run simultaneously', async () => {
   });
 });
 
-it.each(['before', 'after'])('counts an answer %s the trigger as a reply', async (timing) => {
+test.each(['before', 'after'])('counts an answer %s the trigger as a reply', async (timing) => {
   const { server, sam, maya, matchId, runTrigger, readMatch, readMessage } = await createChat();
   const messageId = await startGame(server, sam, matchId);
   if (timing === 'after') await runTrigger(messageId);
@@ -50,8 +58,9 @@ it.each(['before', 'after'])('counts an answer %s the trigger as a reply', async
   expect(match.lastMessage).toMatchObject({ senderId: maya.id, text: 'Answered Two Truths' });
 });
 
-it('changes nothing and sends no push once the match has ended', async () => {
-  const { server, sam, maya, storeText, runTrigger, readMatch, listPushes } = await createChat();
+test('changes nothing and sends no push once the match has ended', async () => {
+  const { server, sam, maya, storeText, runTrigger, readMatch, listPushes } =
+    await createChatWithDevices();
   const messageId = await storeText(sam, 1000);
   await server.call(maya, 'unmatchMember', { userId: sam.id });
   const endedMatch = await readMatch();
@@ -61,8 +70,8 @@ it('changes nothing and sends no push once the match has ended', async () => {
   expect(listPushes()).toEqual([]);
 });
 
-it('sends one push, without the text, for a redelivered event', async () => {
-  const { sam, maya, matchId, storeText, runTrigger, listPushes } = await createChat();
+test('sends one push, without the text, for a redelivered event', async () => {
+  const { sam, maya, matchId, storeText, runTrigger, listPushes } = await createChatWithDevices();
   const messageId = await storeText(sam, 1000, 'My address is 12 Harbour Street');
   await runTrigger(messageId);
   await runTrigger(messageId);
@@ -79,8 +88,8 @@ it('sends one push, without the text, for a redelivered event', async () => {
   ]);
 });
 
-it('sends one push for a game and one for its replayed answer', async () => {
-  const { server, sam, maya, matchId, runTrigger, listPushes } = await createChat();
+test('sends one push for a game and one for its replayed answer', async () => {
+  const { server, sam, maya, matchId, runTrigger, listPushes } = await createChatWithDevices();
   const messageId = await startGame(server, sam, matchId);
   await runTrigger(messageId);
   const options = { operationId: 'answer-operation' };
@@ -93,8 +102,8 @@ it('sends one push for a game and one for its replayed answer', async () => {
   ]);
 });
 
-it('sends no push to a member who turned message notifications off', async () => {
-  const { server, sam, maya, storeText, runTrigger, listPushes } = await createChat();
+test('sends no push to a member who turned message notifications off', async () => {
+  const { server, sam, maya, storeText, runTrigger, listPushes } = await createChatWithDevices();
   await server.collections.users.doc(maya.id).update({ 'notifications.message': false });
   await runTrigger(await storeText(sam, 1000));
   expect(listPushes()).toEqual([]);

@@ -1,11 +1,14 @@
 import { CHAT_LIMITS } from '@daylit/domain/limits/chat';
 import { deleteChatData } from '@daylit/functions/chat/deleteChatData';
 import { readQuery } from '@daylit/functions/core/documents';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createTinyImage } from '../../../dev/seed/createMember';
 import { captureFreshPhoto } from '../../../dev/seed/memberOperations';
 import { buildGuessStory, startGame } from '../../support/chatFixtures';
+import { expectRefusal } from '../../support/expectRefusal';
+import { sendSwipe } from '../discovery/discoveryHelpers';
 import { createChat } from './chatHelpers';
+import { storeReadMarkers } from './storeReadMarkers';
 
 const FULL_COUNTS = { matches: 1, messages: 2, gameSolutions: 1, readMarkers: 2 };
 
@@ -14,14 +17,7 @@ async function createUsedChat() {
   const { server, sam, maya, matchId } = chat;
   await chat.storeText(sam, 1000);
   const gameId = await startGame(server, maya, matchId, buildGuessStory(maya.uploadIds[0]));
-  for (const [userId, peerId] of [
-    [sam.id, maya.id],
-    [maya.id, sam.id],
-  ]) {
-    await server.firestore
-      .doc(`readMarkers/${userId}_${peerId}`)
-      .set({ userId, peerId, readAt: 0 });
-  }
+  await storeReadMarkers(server, sam, maya);
   return { ...chat, gameId };
 }
 
@@ -39,13 +35,13 @@ async function countDocuments(server) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-it('keeps an ended conversation until the retention period is over', async () => {
+test('keeps an ended conversation until the retention period is over', async () => {
   const chat = await createUsedChat();
   await endAndPurge(chat, CHAT_LIMITS.endedMatchRetentionMs - 1);
   expect(await countDocuments(chat.server)).toEqual(FULL_COUNTS);
 });
 
-it('deletes every document of an ended conversation after the retention period', async () => {
+test('deletes every document of an ended conversation after the retention period', async () => {
   const chat = await createUsedChat();
   await endAndPurge(chat);
   expect(await countDocuments(chat.server)).toEqual({
@@ -56,14 +52,14 @@ it('deletes every document of an ended conversation after the retention period',
   });
 });
 
-it('never purges an active conversation', async () => {
+test('never purges an active conversation', async () => {
   const { server } = await createUsedChat();
   server.clock.advanceTime(2 * CHAT_LIMITS.endedMatchRetentionMs);
   await server.runJob('purgeEndedConversations');
   expect(await countDocuments(server)).toEqual(FULL_COUNTS);
 });
 
-it('removes a file that only a purged game held', async () => {
+test('removes a file that only a purged game held', async () => {
   const chat = await createUsedChat();
   const { server, maya } = chat;
   const { id, storagePath } = await server.readDocument(`uploads/${maya.uploadIds[0]}`);
@@ -72,18 +68,18 @@ it('removes a file that only a purged game held', async () => {
   expect(server.mediaStore.files.has(storagePath)).toBe(false);
 });
 
-it('does not let a repeated like re-create a purged match', async () => {
+test('does not let a repeated like re-create a purged match', async () => {
   const chat = await createChat();
   const { server, sam, maya } = chat;
   await endAndPurge(chat);
   for (const { id } of [sam, maya]) {
     await captureFreshPhoto(server.context, id, await createTinyImage());
   }
-  await Promise.allSettled([server.call(maya, 'sendSwipe', { toId: sam.id, kind: 'like' })]);
+  await expectRefusal(sendSwipe(server, maya, sam, 'like'), 'memberUnavailable');
   expect(await chat.readMatch()).toBeUndefined();
 });
 
-it("keeps only the messages and the match when a member's chat data is deleted", async () => {
+test("keeps only the messages and the match when a member's chat data is deleted", async () => {
   const { server, maya } = await createUsedChat();
   await deleteChatData(server.context, maya.id);
   expect(await countDocuments(server)).toEqual({
@@ -93,7 +89,7 @@ it("keeps only the messages and the match when a member's chat data is deleted",
   });
 });
 
-it("removes the photo placeholder from a deleted member's games", async () => {
+test("removes the photo placeholder from a deleted member's games", async () => {
   const { server, maya, gameId, readMessage } = await createUsedChat();
   await deleteChatData(server.context, maya.id);
   expect((await readMessage(gameId)).payload.photo).toBeNull();

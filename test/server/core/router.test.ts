@@ -1,3 +1,4 @@
+import { moderationOperations } from '@daylit/domain/contract/moderation';
 import { OPERATIONS } from '@daylit/domain/contract/operations';
 import { MAX_REQUEST_BYTES } from '@daylit/domain/limits/requests';
 import { createRouterCallable } from '@daylit/functions/core/callable';
@@ -36,6 +37,7 @@ test.each([
     'profileRequired',
     () => server.createAccount(),
   ],
+  ['a member without the role', ['moderator'], 'moderatorRequired', () => server.createMember()],
   ['a suspended member', ['active'], 'accountSuspended', () => createMemberWithStatus('suspended')],
   ['a banned member', ['active'], 'accountBanned', () => createMemberWithStatus('banned')],
   [
@@ -53,6 +55,10 @@ test.each([
     }
   },
 );
+
+test('every operation of the moderation callable needs the moderator role', () => {
+  expect(listOperations('moderator')).toEqual(Object.keys(moderationOperations));
+});
 
 test.each(['noSuchOperation', 'constructor'])(
   'the operation name %s is refused',

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { createTestServer } from '../../support/createTestServer';
 import { blockMember, createMembers, sendSwipe } from './discoveryHelpers';
+import { countOutcomes } from '../countOutcomes';
 
 const RACE_COUNT = 15;
 
@@ -40,14 +41,12 @@ test('50 pairs of simultaneous likes make 50 matches', async () => {
 test('40 simultaneous likes on an allowance of 25 store 25', async () => {
   const liker = await server.createMember();
 
-  const outcomes = await Promise.allSettled(
+  const outcomes = await countOutcomes(
     members.slice(0, 40).map((member) => sendSwipe(server, liker, member, 'like')),
   );
 
   expect((await server.collections.swipes.where('fromId', '==', liker.id).get()).size).toBe(25);
-  expect(outcomes.filter((outcome) => outcome.reason?.data?.code === 'noLikesLeft')).toHaveLength(
-    15,
-  );
+  expect(outcomes).toEqual({ accepted: 25, noLikesLeft: 15 });
 });
 
 test("a rewind racing the other's like never leaves a match on a withdrawn like", async () => {
@@ -55,7 +54,7 @@ test("a rewind racing the other's like never leaves a match on a withdrawn like"
     await server.grantPlus(rewinder);
     await sendSwipe(server, rewinder, peer, 'like');
 
-    await Promise.allSettled([
+    await countOutcomes([
       sendSwipe(server, peer, rewinder, 'like'),
       server.call(rewinder, 'rewindSwipe'),
     ]);
@@ -69,7 +68,7 @@ test("a block racing the other's like never leaves an active match", async () =>
   for (const [blocker, peer] of listPairs(40)) {
     await sendSwipe(server, blocker, peer, 'like');
 
-    await Promise.allSettled([
+    await countOutcomes([
       sendSwipe(server, peer, blocker, 'like'),
       blockMember(server, blocker, peer),
     ]);

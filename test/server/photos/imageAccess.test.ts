@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@daylit/domain/time';
 import { assertFails } from '@firebase/rules-unit-testing';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createRulesEnvironment } from '../../support/createRulesEnvironment';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createPhotoFixture } from './photoFixtures';
@@ -37,20 +37,20 @@ async function createPairFixture() {
 }
 
 describe('fresh photo links', () => {
-  it('expire after five minutes', async () => {
+  test('expire after five minutes', async () => {
     const { server, renewLinks } = await createPairFixture();
     const [{ links }] = await renewLinks();
     expect(links.expiresAt).toBe(server.clock.getTime() + 5 * MINUTE_MS);
   });
 
-  it('are issued only to the owner once the photo has expired', async () => {
+  test('are issued only to the owner once the photo has expired', async () => {
     const { server, owner, listLinkedKinds } = await createPairFixture();
     server.clock.advanceTime(DAY_MS);
     expect(await listLinkedKinds()).toEqual([]);
     expect(await listLinkedKinds(owner)).toContain('freshPhoto');
   });
 
-  it('are not issued for an incognito member', async () => {
+  test('are not issued for an incognito member', async () => {
     const { server, owner, listLinkedKinds } = await createPairFixture();
     await server.collections.users.doc(owner.id).update({ incognito: true });
     await server.grantPlus(owner);
@@ -59,7 +59,7 @@ describe('fresh photo links', () => {
 });
 
 describe('an album', () => {
-  it('is closed before a match', async () => {
+  test('is closed before a match', async () => {
     const pair = await createPairFixture();
     await pair.server.call(pair.owner, 'sendSwipe', { toId: pair.viewer.id, kind: 'like' });
 
@@ -68,7 +68,7 @@ describe('an album', () => {
     await assertFails(pair.queryUploadsThroughRules());
   });
 
-  it('is open to a match, also after every fresh photo has expired', async () => {
+  test('is open to a match, also after every fresh photo has expired', async () => {
     const pair = await createPairFixture();
     await pair.server.createMatch(pair.owner, pair.viewer);
     pair.server.clock.advanceTime(400 * DAY_MS);
@@ -78,7 +78,7 @@ describe('an album', () => {
     expect((await pair.queryUploadsThroughRules()).size).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['owner', 'unmatchMember', 'viewer'],
     ['viewer', 'unmatchMember', 'owner'],
     ['owner', 'blockMember', 'viewer'],

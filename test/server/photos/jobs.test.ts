@@ -1,12 +1,11 @@
 import { DAY_MS } from '@daylit/domain/time';
-import { getPushTokens } from '@daylit/functions/notifications/pushTokens';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startUsageCount } from '../../../bench/support/firestoreUsage';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createPhotoFixture } from './photoFixtures';
 
 describe('expirePhotos', () => {
-  it.each([
+  test.each([
     [90 * DAY_MS - 1, 'live'],
     [90 * DAY_MS, 'expired'],
   ])('leaves a photo of age %i ms %s', async (ageMs, expectedState) => {
@@ -16,7 +15,7 @@ describe('expirePhotos', () => {
     expect((await readPhoto()).state).toBe(expectedState);
   });
 
-  it('hides a member whose only photo is too old by capturedAt alone', async () => {
+  test('hides a member whose only photo is too old by capturedAt alone', async () => {
     const { server, member, photoId } = await createPhotoFixture();
     const capturedAt = server.clock.getTime() - 91 * DAY_MS;
     await server.collections.freshPhotos.doc(photoId).update({ capturedAt });
@@ -27,7 +26,7 @@ describe('expirePhotos', () => {
     await expectRefusal(profile, 'memberUnavailable');
   });
 
-  it('keeps an extended photo live past 90 days', async () => {
+  test('keeps an extended photo live past 90 days', async () => {
     const { server, member, photoId, readPhoto } = await createPhotoFixture();
     await server.grantCredits(member, { extensions: 1 });
     await server.call(member, 'extendPhoto', { photoId });
@@ -36,7 +35,7 @@ describe('expirePhotos', () => {
     expect((await readPhoto()).state).toBe('live');
   });
 
-  it('reads no photo that is not due', async () => {
+  test('reads no photo that is not due', async () => {
     const { server } = await createPhotoFixture({ photoAgesInDays: [89, 60, 30, 0] });
     const queryCount = 2;
     const getUsage = startUsageCount();
@@ -50,7 +49,7 @@ describe('sendPhotoReminders', () => {
     const fixture = await createPhotoFixture({ photoAgesInDays: Array(photoCount).fill(0) });
     const { server, member } = fixture;
     const capturedAt = server.clock.getTime();
-    await getPushTokens(server.context).add({ userId: member.id, token: 'device' });
+    await server.call(member, 'registerPushToken', { token: 'device' });
 
     /** Runs the job at each photo age, and returns the titles of all pushes sent so far. */
     async function runAtAges(...agesInDays: number[]) {
@@ -63,7 +62,7 @@ describe('sendPhotoReminders', () => {
     return { ...fixture, runAtAges };
   }
 
-  it.each([
+  test.each([
     ['repeated runs', [82, 83, 83, 84, 88, 89, 89, 90], ['7 days', '1 day']],
     ['a missed day', [82, 84, 85, 89], ['6 days', '1 day']],
     ['a missed week', [82, 89.5, 89.75], ['12 hours']],
@@ -74,18 +73,18 @@ describe('sendPhotoReminders', () => {
     expect(await runAtAges(...agesInDays)).toEqual(expectedTitles);
   });
 
-  it('sends one reminder when two runs overlap', async () => {
+  test('sends one reminder when two runs overlap', async () => {
     const { server, runAtAges } = await createReminderFixture();
     await Promise.all([runAtAges(83), runAtAges(83)]);
     expect(server.pushSender.sent).toHaveLength(1);
   });
 
-  it('sends one reminder for photos that expire on the same date', async () => {
+  test('sends one reminder for photos that expire on the same date', async () => {
     const { runAtAges } = await createReminderFixture(3);
     expect(await runAtAges(83)).toHaveLength(1);
   });
 
-  it('moves both reminders to the new expiry date after an extension', async () => {
+  test('moves both reminders to the new expiry date after an extension', async () => {
     const { server, member, photoId, runAtAges } = await createReminderFixture();
     await runAtAges(83);
     await server.grantCredits(member, { extensions: 1 });
@@ -94,7 +93,7 @@ describe('sendPhotoReminders', () => {
     expect(await runAtAges(173, 179)).toHaveLength(3);
   });
 
-  it('sends nothing for a deleted photo', async () => {
+  test('sends nothing for a deleted photo', async () => {
     const { server, member, photoId, runAtAges } = await createReminderFixture();
     await server.call(member, 'deleteOwnImage', { kind: 'freshPhoto', id: photoId });
     expect(await runAtAges(83, 89)).toEqual([]);
@@ -102,7 +101,7 @@ describe('sendPhotoReminders', () => {
 });
 
 describe('purgeExpiredPhotos', () => {
-  it.each([
+  test.each([
     [104 * DAY_MS, 'expired', 2],
     [104 * DAY_MS + 1, 'removed', 0],
   ])('leaves a photo of age %i ms %s, with %i files', async (ageMs, expectedState, fileCount) => {
@@ -116,7 +115,7 @@ describe('purgeExpiredPhotos', () => {
     expect(server.mediaStore.files.size).toBe(fileCount);
   });
 
-  it('removes the files of a recovered photo as soon as it expires again', async () => {
+  test('removes the files of a recovered photo as soon as it expires again', async () => {
     const { server, member, photoId } = await createPhotoFixture({ photoAgesInDays: [93] });
     await server.grantCredits(member, { recovers: 1 });
     await server.call(member, 'recoverPhoto', { photoId });

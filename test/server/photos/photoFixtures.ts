@@ -1,4 +1,3 @@
-import { Refusal } from '@daylit/domain/refusal';
 import { createTinyImage, type MemberOptions } from '../../../dev/seed/createMember';
 import { createTestServer } from '../../support/createTestServer';
 
@@ -32,15 +31,4 @@ export async function createPhotoFixture(options: MemberOptions = {}) {
       return card.photos.map((photo) => photo.id);
     },
   };
-}
-
-/** The refusal code of each refused call. Any other failure is rethrown. */
-export async function listRefusalCodes(calls: Promise<unknown>[]) {
-  const outcomes = await Promise.allSettled(calls);
-  return outcomes
-    .filter((outcome) => outcome.status === 'rejected')
-    .map(({ reason }) => {
-      if (reason instanceof Refusal) return reason.data.code;
-      throw reason;
-    });
 }

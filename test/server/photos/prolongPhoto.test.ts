@@ -1,7 +1,8 @@
 import { DAY_MS } from '@daylit/domain/time';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
-import { createPhotoFixture, listRefusalCodes } from './photoFixtures';
+import { countOutcomes } from '../countOutcomes';
+import { createPhotoFixture } from './photoFixtures';
 
 describe.each([
   {
@@ -33,7 +34,7 @@ describe.each([
     };
   }
 
-  it(`shows the photo for ${daysLeft} days with its true capture time`, async () => {
+  test(`shows the photo for ${daysLeft} days with its true capture time`, async () => {
     const { server, member, sendRequest } = await createProlongFixture();
     const now = server.clock.getTime();
     await server.runJob('expirePhotos');
@@ -47,44 +48,44 @@ describe.each([
     ]);
   });
 
-  it('spends one credit on a double tap', async () => {
+  test('spends one credit on a double tap', async () => {
     const { sendRequest, readCreditCount } = await createProlongFixture();
     await Promise.all([sendRequest('same-gesture'), sendRequest('same-gesture')]);
     expect(await readCreditCount()).toBe(1);
   });
 
-  it('spends one credit when two devices send it simultaneously', async () => {
+  test('spends one credit when two devices send it simultaneously', async () => {
     const { sendRequest, readCreditCount } = await createProlongFixture();
-    expect(await listRefusalCodes([sendRequest(), sendRequest()])).toHaveLength(1);
+    expect(await countOutcomes([sendRequest(), sendRequest()])).toMatchObject({ accepted: 1 });
     expect(await readCreditCount()).toBe(1);
   });
 
-  it('returns the first result to a replay after the last credit is spent', async () => {
+  test('returns the first result to a replay after the last credit is spent', async () => {
     const { sendRequest } = await createProlongFixture({ creditCount: 1 });
     expect(await sendRequest('same-gesture')).toEqual(await sendRequest('same-gesture'));
   });
 
-  it('leaves the photo unchanged without a credit', async () => {
+  test('leaves the photo unchanged without a credit', async () => {
     const { sendRequest, readPhoto } = await createProlongFixture({ creditCount: 0 });
     const originalPhoto = await readPhoto();
     await expectRefusal(sendRequest(), 'noCredit');
     expect(await readPhoto()).toEqual(originalPhoto);
   });
 
-  it(`spends nothing on a photo that is ${refusedAge} days old`, async () => {
+  test(`spends nothing on a photo that is ${refusedAge} days old`, async () => {
     const { sendRequest, readCreditCount } = await createProlongFixture({ ageInDays: refusedAge });
     await expectRefusal(sendRequest(), refusalCode);
     expect(await readCreditCount()).toBe(2);
   });
 
-  it("refuses another member's photo", async () => {
+  test("refuses another member's photo", async () => {
     const { server, photoId } = await createProlongFixture();
     const otherMember = await server.createMember();
     await expectRefusal(server.call(otherMember, operation, { photoId }), 'photoNotFound');
   });
 });
 
-it('refuses a second recovery', async () => {
+test('refuses a second recovery', async () => {
   const { server, member, photoId } = await createPhotoFixture({ photoAgesInDays: [93] });
   await server.grantCredits(member, { recovers: 2 });
   await server.call(member, 'recoverPhoto', { photoId });
@@ -92,11 +93,11 @@ it('refuses a second recovery', async () => {
   await expectRefusal(server.call(member, 'recoverPhoto', { photoId }), 'photoAlreadyRecovered');
 });
 
-it('gives the sixth slot to one of a simultaneous recovery and save', async () => {
+test('gives the sixth slot to one of a simultaneous recovery and save', async () => {
   const { server, member, photoId, savePhoto } = await createPhotoFixture({
     photoAgesInDays: [93, 0, 0, 0, 0, 0],
   });
   await server.grantCredits(member, { recovers: 1 });
   const calls = [savePhoto(), server.call(member, 'recoverPhoto', { photoId })];
-  expect(await listRefusalCodes(calls)).toEqual(['freshPhotoLimit']);
+  expect(await countOutcomes(calls)).toEqual({ accepted: 1, freshPhotoLimit: 1 });
 });

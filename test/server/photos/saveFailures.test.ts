@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@daylit/domain/time';
 import { deleteMemberImages } from '@daylit/functions/photos/deleteMemberImages';
 import { DocumentReference } from 'firebase-admin/firestore';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import type { TestServer } from '../../support/createTestServer';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createPhotoFixture } from './photoFixtures';
@@ -59,7 +59,7 @@ describe.each([
     ['the thumbnail', (server) => server.mediaStore.failNext('put', { afterCalls: 1 })],
     ['the record', (server) => failNextCommit(server, collectionId)],
   ])('when writing %s fails', (_, injectFailure) => {
-    it('stores nothing until the retry', async () => {
+    test('stores nothing until the retry', async () => {
       const { server, sendSave, countStored } = await createSaveFixture();
       injectFailure(server);
 
@@ -71,20 +71,20 @@ describe.each([
     });
   });
 
-  it('keeps the files when a commit is applied but reports an error', async () => {
+  test('keeps the files when a commit is applied but reports an error', async () => {
     const { server, sendSave, countStored } = await createSaveFixture();
     failNextCommit(server, collectionId, { isApplied: true });
     await expect(sendSave()).rejects.toThrow('Injected failure');
     expect(await countStored()).toEqual(ONE_IMAGE_STORED);
   });
 
-  it('stores one image when a lost reply is retried', async () => {
+  test('stores one image when a lost reply is retried', async () => {
     const { sendSave, countStored } = await createSaveFixture();
     expect(await sendSave()).toEqual(await sendSave());
     expect(await countStored()).toEqual(ONE_IMAGE_STORED);
   });
 
-  it('stores one image when the retry overlaps the first request', async () => {
+  test('stores one image when the retry overlaps the first request', async () => {
     const { sendSave, countStored } = await createSaveFixture();
     const [firstResult, secondResult] = await Promise.all([sendSave(), sendSave()]);
     expect(secondResult).toEqual(firstResult);
@@ -99,7 +99,7 @@ describe.each([
     });
   }
 
-  it('purges the files of a process that died before writing the record', async () => {
+  test('purges the files of a process that died before writing the record', async () => {
     const { server, sendSave, countStored } = await createSaveFixture();
     await new Promise<void>((reportStall) => {
       interruptSave(server, () => new Promise(() => reportStall()));
@@ -112,14 +112,14 @@ describe.each([
     expect(await countStored()).toEqual(NOTHING_STORED);
   });
 
-  it('keeps its files when the purge job runs during the save', async () => {
+  test('keeps its files when the purge job runs during the save', async () => {
     const { server, sendSave, countStored } = await createSaveFixture();
     interruptSave(server, () => server.runJob('purgeOrphanedFiles'));
     await sendSave();
     expect(await countStored()).toEqual(ONE_IMAGE_STORED);
   });
 
-  it('stores nothing when the account is deleted during the save', async () => {
+  test('stores nothing when the account is deleted during the save', async () => {
     const { server, member, sendSave, countStored } = await createSaveFixture();
     interruptSave(server, async () => {
       await server.collections.users.doc(member.id).update({ status: 'deleted' });
@@ -129,7 +129,7 @@ describe.each([
     expect(await countStored()).toEqual(NOTHING_STORED);
   });
 
-  it('is refused as unavailable without a media store', async () => {
+  test('is refused as unavailable without a media store', async () => {
     const { server, sendSave } = await createSaveFixture();
     server.context.ports.mediaStore = null;
     await expectRefusal(sendSave(), 'unavailable');

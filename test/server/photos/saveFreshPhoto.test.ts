@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
-import { createImageBase64, createPhotoFixture, listRefusalCodes } from './photoFixtures';
+import { countOutcomes } from '../countOutcomes';
+import { createImageBase64, createPhotoFixture } from './photoFixtures';
 
 describe('capture tickets', () => {
-  it('dates a photo by the server time of its shutter press', async () => {
+  test('dates a photo by the server time of its shutter press', async () => {
     const { server, member, createSaveInput, readPhoto } = await createPhotoFixture();
     const capturedAt = server.clock.getTime();
     const input = await createSaveInput();
@@ -16,27 +17,27 @@ describe('capture tickets', () => {
     expect(await readPhoto(photoId)).toMatchObject({ state: 'live', capturedAt, expiresAt });
   });
 
-  it('refuses a ticket that is 1 ms over an hour old', async () => {
+  test('refuses a ticket that is 1 ms over an hour old', async () => {
     const { server, member, createSaveInput } = await createPhotoFixture();
     const input = await createSaveInput();
     server.clock.advanceTime(HOUR_MS + 1);
     await expectRefusal(server.call(member, 'saveFreshPhoto', input), 'captureTicketExpired');
   });
 
-  it('redeems a ticket once when two saves use it simultaneously', async () => {
+  test('redeems a ticket once when two saves use it simultaneously', async () => {
     const { createSaveInput, savePhoto } = await createPhotoFixture();
     const { ticketId } = await createSaveInput();
-    const codes = await listRefusalCodes([savePhoto({ ticketId }), savePhoto({ ticketId })]);
-    expect(codes).toEqual(['captureTicketInvalid']);
+    const outcomes = await countOutcomes([savePhoto({ ticketId }), savePhoto({ ticketId })]);
+    expect(outcomes).toEqual({ accepted: 1, captureTicketInvalid: 1 });
   });
 
-  it("refuses another member's ticket", async () => {
+  test("refuses another member's ticket", async () => {
     const { server, savePhoto } = await createPhotoFixture();
     const { ticketId } = await server.call(await server.createMember(), 'issueCaptureTicket');
     await expectRefusal(savePhoto({ ticketId }), 'captureTicketInvalid');
   });
 
-  it('keeps the ticket when the file is not an image', async () => {
+  test('keeps the ticket when the file is not an image', async () => {
     const { createSaveInput, savePhoto } = await createPhotoFixture();
     const { ticketId } = await createSaveInput();
     await expectRefusal(savePhoto({ ticketId, imageBase64: btoa('text') }), 'imageUnsupported');
@@ -45,7 +46,7 @@ describe('capture tickets', () => {
 });
 
 describe('reused bytes', () => {
-  it("refuses the bytes of another member's deleted photo", async () => {
+  test("refuses the bytes of another member's deleted photo", async () => {
     const { server, member, savePhoto } = await createPhotoFixture();
     const imageBase64 = await createImageBase64();
     const { photoId } = await savePhoto({ imageBase64 });
@@ -57,21 +58,21 @@ describe('reused bytes', () => {
     await expectRefusal(save, 'imageAlreadyUsed');
   });
 
-  it('accepts simultaneous saves of the same bytes once', async () => {
+  test('accepts simultaneous saves of the same bytes once', async () => {
     const { savePhoto } = await createPhotoFixture();
     const imageBase64 = await createImageBase64();
-    const codes = await listRefusalCodes([savePhoto({ imageBase64 }), savePhoto({ imageBase64 })]);
-    expect(codes).toEqual(['imageAlreadyUsed']);
+    const outcomes = await countOutcomes([savePhoto({ imageBase64 }), savePhoto({ imageBase64 })]);
+    expect(outcomes).toEqual({ accepted: 1, imageAlreadyUsed: 1 });
   });
 
-  it('refuses the bytes of an own upload', async () => {
+  test('refuses the bytes of an own upload', async () => {
     const { server, member, savePhoto } = await createPhotoFixture();
     const imageBase64 = await createImageBase64();
     await server.call(member, 'saveUpload', { imageBase64 });
     await expectRefusal(savePhoto({ imageBase64 }), 'imageAlreadyUsed');
   });
 
-  it('refuses a downloaded copy of a served photo', async () => {
+  test('refuses a downloaded copy of a served photo', async () => {
     const { server, readPhoto, savePhoto } = await createPhotoFixture();
     const { bytes } = server.mediaStore.files.get((await readPhoto()).storagePath);
     const imageBase64 = Buffer.from(bytes).toString('base64');
@@ -80,19 +81,19 @@ describe('reused bytes', () => {
 });
 
 describe('the limit of six', () => {
-  it('holds under 10 simultaneous saves', async () => {
+  test('holds under 10 simultaneous saves', async () => {
     const { server, savePhoto, listCardPhotoIds } = await createPhotoFixture({
       photoAgesInDays: [],
     });
 
-    const codes = await listRefusalCodes(Array.from({ length: 10 }, () => savePhoto()));
+    const outcomes = await countOutcomes(Array.from({ length: 10 }, () => savePhoto()));
 
-    expect(codes).toEqual(Array(4).fill('freshPhotoLimit'));
+    expect(outcomes).toEqual({ accepted: 6, freshPhotoLimit: 4 });
     expect(await listCardPhotoIds()).toHaveLength(6);
     expect(server.mediaStore.files.size).toBe(12);
   });
 
-  it('does not count a photo that has expired since the last job run', async () => {
+  test('does not count a photo that has expired since the last job run', async () => {
     const { server, savePhoto } = await createPhotoFixture({
       photoAgesInDays: [89, 0, 0, 0, 0, 0],
     });
@@ -100,7 +101,7 @@ describe('the limit of six', () => {
     await expect(savePhoto()).resolves.toHaveProperty('photoId');
   });
 
-  it('replaces a photo at its index and removes its files', async () => {
+  test('replaces a photo at its index and removes its files', async () => {
     const fixture = await createPhotoFixture({ photoAgesInDays: Array(6).fill(0) });
     const { photoIds } = fixture.member;
 
@@ -110,14 +111,14 @@ describe('the limit of six', () => {
     expect(fixture.server.mediaStore.files.size).toBe(12);
   });
 
-  it('keeps the replaced photo when the save is refused', async () => {
+  test('keeps the replaced photo when the save is refused', async () => {
     const { photoId, savePhoto, readPhoto } = await createPhotoFixture();
     const save = savePhoto({ ticketId: 'unknown', replacedPhotoId: photoId });
     await expectRefusal(save, 'captureTicketInvalid');
     expect((await readPhoto()).state).toBe('live');
   });
 
-  it("never replaces another member's photo", async () => {
+  test("never replaces another member's photo", async () => {
     const { server, savePhoto, readPhoto } = await createPhotoFixture();
     const [otherPhotoId] = (await server.createMember()).photoIds;
     await savePhoto({ replacedPhotoId: otherPhotoId });
@@ -125,7 +126,7 @@ describe('the limit of six', () => {
   });
 });
 
-it('ends onboarding with the first photo', async () => {
+test('ends onboarding with the first photo', async () => {
   const { server, member, savePhoto } = await createPhotoFixture({ photoAgesInDays: [] });
   await savePhoto();
   const user = await server.readDocument(`users/${member.id}`);

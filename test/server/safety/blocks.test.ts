@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
-import { expect, it } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
-import { readDeckIds } from '../discovery/discoveryHelpers';
+import { blockMember, readDeckIds } from '../discovery/discoveryHelpers';
 import { createPair, readReports } from './safetyFixtures';
 
 function blockTarget({ server, reporter, target }, callOptions = {}) {
-  return server.call(reporter, 'blockMember', { userId: target.id, name: 'Declan' }, callOptions);
+  return blockMember(server, reporter, target, callOptions);
 }
 
 function unblockTarget({ server, reporter, target }) {
@@ -20,21 +20,21 @@ function readBothDecks({ server, reporter, target }) {
   return Promise.all([readDeckIds(server, reporter), readDeckIds(server, target)]);
 }
 
-it('hides both members from each other, without a report', async () => {
+test('hides both members from each other, without a report', async () => {
   const pair = await createPair();
   await blockTarget(pair);
   expect(await readBothDecks(pair)).toEqual([[], []]);
   expect(await readReports(pair.server)).toEqual([]);
 });
 
-it('shows both members again after an unblock', async () => {
+test('shows both members again after an unblock', async () => {
   const pair = await createPair();
   await blockTarget(pair);
   await unblockTarget(pair);
   expect(await readBothDecks(pair)).toEqual([[pair.target.id], [pair.reporter.id]]);
 });
 
-it('keeps the other member’s block after an unblock', async () => {
+test('keeps the other member’s block after an unblock', async () => {
   const pair = await createPair();
   await blockTarget(pair);
   await blockTarget({ ...pair, reporter: pair.target, target: pair.reporter });
@@ -42,7 +42,7 @@ it('keeps the other member’s block after an unblock', async () => {
   expect(await readBothDecks(pair)).toEqual([[], []]);
 });
 
-it('ends the match, and does not restore it on an unblock', async () => {
+test('ends the match, and does not restore it on an unblock', async () => {
   const pair = await createPair();
   const matchId = await pair.server.createMatch(pair.reporter, pair.target);
   await blockTarget(pair);
@@ -53,7 +53,24 @@ it('ends the match, and does not restore it on an unblock', async () => {
   });
 });
 
-it('ignores a block that is replayed after an unblock and a match', async () => {
+test('has ended the match when the request is interrupted after its first commit', async () => {
+  const pair = await createPair();
+  const { firestore } = pair.server;
+  const matchId = await pair.server.createMatch(pair.reporter, pair.target);
+  const batch = firestore.batch();
+  const commitBatch = batch.commit.bind(batch);
+  vi.spyOn(batch, 'commit').mockImplementation(async () => {
+    await commitBatch();
+    throw new Error('Interrupted');
+  });
+  vi.spyOn(firestore, 'batch').mockReturnValueOnce(batch);
+
+  await expect(blockTarget(pair)).rejects.toThrow('Interrupted');
+
+  expect((await pair.server.readDocument(`matches/${matchId}`)).state).toBe('unmatched');
+});
+
+test('ignores a block that is replayed after an unblock and a match', async () => {
   const pair = await createPair();
   await blockTarget(pair, { operationId: 'first-block' });
   await unblockTarget(pair);
@@ -63,7 +80,7 @@ it('ignores a block that is replayed after an unblock and a match', async () => 
   expect(await pair.server.readDocument(`matches/${matchId}`)).toMatchObject({ state: 'active' });
 });
 
-it('pages the block list past a member who has since been unblocked', async () => {
+test('pages the block list past a member who has since been unblocked', async () => {
   const { server, reporter } = await createPair();
   const targets = range(51).map((index) => ({ id: `unknown-${100 + index}` }));
   for (const target of targets) await blockTarget({ server, reporter, target });
@@ -77,7 +94,7 @@ it('pages the block list past a member who has since been unblocked', async () =
   });
 });
 
-it('lists an unknown id exactly as it lists a member', async () => {
+test('lists an unknown id exactly as it lists a member', async () => {
   const pair = await createPair();
   await blockTarget(pair);
   await blockTarget({ ...pair, target: { id: 'unknown' } });
@@ -85,7 +102,7 @@ it('lists an unknown id exactly as it lists a member', async () => {
   expect(first).toEqual({ ...second, userId: first.userId });
 });
 
-it('refuses a block of oneself', async () => {
+test('refuses a block of oneself', async () => {
   const pair = await createPair();
   await expectRefusal(blockTarget({ ...pair, target: pair.reporter }), 'memberUnavailable');
 });

@@ -1,12 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { writeMemberHistory } from '../../../dev/seed/memberHistory';
+import { buildGuessStory, startGame } from '../../support/chatFixtures';
 import { createModerator } from '../../support/createModerator';
 import { expectRefusal } from '../../support/expectRefusal';
 import { readDeckIds } from '../discovery/discoveryHelpers';
 import {
   BAN,
   createCase,
+  createPair,
   decideCase,
   DISMISS,
   fileReport,
@@ -31,7 +33,7 @@ async function readMatchState({ server, matchId }) {
 }
 
 describe('a decision', () => {
-  it('is made once when two moderators decide at the same time', async () => {
+  test('is made once when two moderators decide at the same time', async () => {
     const fixture = await createCase();
     const moderator = await createModerator(fixture.server);
     const outcomes = await Promise.allSettled([
@@ -47,7 +49,7 @@ describe('a decision', () => {
     });
   });
 
-  it('is logged with its moderator and note', async () => {
+  test('is logged with its moderator and note', async () => {
     const fixture = await createCase();
     await decideCase(fixture, WARN);
     const { items } = await fixture.server.call(fixture.moderator, 'listAuditLog', {
@@ -58,14 +60,14 @@ describe('a decision', () => {
     ]);
   });
 
-  it('appears in the history of the member’s next case', async () => {
+  test('appears in the history of the member’s next case', async () => {
     const fixture = await createCase();
     await decideCase(fixture, WARN);
     const { history } = await getCase({ ...fixture, reportId: await fileReport(fixture) });
     expect(history).toMatchObject([{ id: fixture.reportId, decision: { action: 'warn' } }]);
   });
 
-  it('tells only the reporter about a dismissal', async () => {
+  test('tells only the reporter about a dismissal', async () => {
     const fixture = await createCase();
     const { server, reporter, target } = fixture;
     await decideCase(fixture, DISMISS);
@@ -76,7 +78,7 @@ describe('a decision', () => {
     expect(server.mail.sent).toEqual([]);
   });
 
-  it('is completed by the job when its enforcement was interrupted', async () => {
+  test('is completed by the job when its enforcement was interrupted', async () => {
     const fixture = await createCase();
     const { server, target } = fixture;
     vi.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce(new Error('Interrupted'));
@@ -95,7 +97,7 @@ describe('a warning', () => {
     return { ...fixture, notice };
   }
 
-  it('gives its reason, and nothing about the reporter or the moderator', async () => {
+  test('gives its reason, and nothing about the reporter or the moderator', async () => {
     const { server, target, notice } = await createWarning();
     expect(notice).toEqual({
       id: notice.id,
@@ -106,7 +108,7 @@ describe('a warning', () => {
     });
   });
 
-  it.each([
+  test.each([
     { title: 'is deleted when its owner acknowledges it', caller: 'target', expected: 0 },
     { title: 'stays when another member acknowledges it', caller: 'reporter', expected: 1 },
   ])('$title', async ({ caller, expected }) => {
@@ -125,27 +127,41 @@ describe('a suspension', () => {
     return readStatus(server, target);
   }
 
-  it('hides the member', async () => {
+  test('hides the member', async () => {
     const fixture = await createCase();
     await decideCase(fixture, SUSPEND);
     const viewer = await fixture.server.createMember();
     expect(await readDeckIds(fixture.server, viewer)).toEqual([fixture.reporter.id]);
   });
 
-  it('keeps the member’s matches', async () => {
+  test('keeps the member’s matches', async () => {
     const fixture = await createCaseWithPeer();
     await decideCase(fixture, SUSPEND);
     expect(await readMatchState(fixture)).toBe('active');
   });
 
-  it('lifts at its end, and not before', async () => {
+  test('lifts at its end, and not before', async () => {
     const fixture = await createCase();
     await decideCase(fixture, SUSPEND);
     expect(await readStatusAfter(fixture, 7 * DAY_MS - 1)).toBe('suspended');
     expect(await readStatusAfter(fixture, 1)).toBe('active');
   });
 
-  it('cannot be acknowledged away', async () => {
+  test('shows the member again when the run that lifted it was interrupted', async () => {
+    const fixture = await createCase();
+    const { server, target } = fixture;
+    await decideCase(fixture, SUSPEND);
+    vi.spyOn(server.collections.cards, 'doc').mockImplementationOnce(() => {
+      throw new Error('Interrupted');
+    });
+    await expect(readStatusAfter(fixture, 7 * DAY_MS)).rejects.toThrow(AggregateError);
+
+    await server.runJob('liftSuspensions');
+
+    expect(await readDeckIds(server, await server.createMember())).toContain(target.id);
+  });
+
+  test('cannot be acknowledged away', async () => {
     const fixture = await createCase();
     const { server, target } = fixture;
     await decideCase(fixture, SUSPEND);
@@ -154,26 +170,26 @@ describe('a suspension', () => {
     expect(await readNotices(server, target)).toEqual(notices);
   });
 
-  it('does not replace or lift an earlier ban', async () => {
+  test('does not replace or lift an earlier ban', async () => {
     const fixture = await createCase();
     await decideCase(fixture, BAN);
     await decideCase({ ...fixture, reportId: await fileReport(fixture) }, SUSPEND);
     expect(await readStatusAfter(fixture, 7 * DAY_MS)).toBe('banned');
   });
 
-  it('must last 1, 7 or 30 days', async () => {
+  test('must last 1, 7 or 30 days', async () => {
     await expectRefusal(decideCase(await createCase(), { ...SUSPEND, days: 2 }), 'invalidInput');
   });
 });
 
 describe('a ban', () => {
-  it('refuses the member’s very next request', async () => {
+  test('refuses the member’s very next request', async () => {
     const fixture = await createCase();
     await decideCase(fixture, BAN);
     await expectRefusal(readDeckIds(fixture.server, fixture.target), 'accountBanned');
   });
 
-  it('ends the member’s matches, and a reversal does not restore them', async () => {
+  test('ends the member’s matches, and a reversal does not restore them', async () => {
     const fixture = await createCaseWithPeer();
     await decideCase(fixture, BAN);
     await reverseDecision(fixture);
@@ -182,7 +198,7 @@ describe('a ban', () => {
 });
 
 describe('a reversal', () => {
-  it.each([WARN, SUSPEND, BAN])('undoes the action $action', async (verdict) => {
+  test.each([WARN, SUSPEND, BAN])('undoes the action $action', async (verdict) => {
     const fixture = await createCase();
     await decideCase(fixture, verdict);
     await reverseDecision(fixture);
@@ -190,7 +206,7 @@ describe('a reversal', () => {
     expect(await readNotices(fixture.server, fixture.target)).toMatchObject([{ kind: 'reversal' }]);
   });
 
-  it('restores the Respectful badge that the sanction revoked', async () => {
+  test('restores the Respectful badge that the sanction revoked', async () => {
     const fixture = await createCase();
     const { server, target } = fixture;
     const earnedLevels = { active: 0, respectful: 2, engaged: 0 };
@@ -204,7 +220,7 @@ describe('a reversal', () => {
     expect(await readLevel()).toBe(2);
   });
 
-  it('is refused for a dismissed case', async () => {
+  test('is refused for a dismissed case', async () => {
     const fixture = await createCase();
     await decideCase(fixture, DISMISS);
     await expectRefusal(reverseDecision(fixture), 'noSanctionToReverse');
@@ -212,7 +228,7 @@ describe('a reversal', () => {
 });
 
 describe('the sanction e-mail', () => {
-  it('gives the reason, the local end time and the support address', async () => {
+  test('gives the reason, the local end time and the support address', async () => {
     const fixture = await createCase({}, { timeZone: 'Asia/Tokyo' });
     const { server, target } = fixture;
     server.clock.setTime(Date.UTC(2040, 0, 1, 20));
@@ -224,20 +240,20 @@ describe('the sanction e-mail', () => {
     expect(body).toContain(server.context.settings.supportEmail);
   });
 
-  it('quotes neither the report nor the note', async () => {
+  test('quotes neither the report nor the note', async () => {
     const fixture = await createCase({ text: '<b>He asked where I swim</b>' });
     await decideCase(fixture, BAN);
     expect(fixture.server.mail.sent[0].body).not.toMatch(/swim|Maya/);
   });
 
-  it('is sent once when the decision is replayed', async () => {
+  test('is sent once when the decision is replayed', async () => {
     const fixture = await createCase();
     await decideCase(fixture, BAN, { operationId: 'first-decision' });
     await decideCase(fixture, BAN, { operationId: 'first-decision' });
     expect(fixture.server.mail.sent).toHaveLength(1);
   });
 
-  it('is sent by the job when the mail server failed', async () => {
+  test('is sent by the job when the mail server failed', async () => {
     const fixture = await createCase();
     const { server } = fixture;
     server.mail.failNext('send');
@@ -253,7 +269,12 @@ describe('a photo removal', () => {
     return server.call(moderator, 'removeCasePhoto', { reportId, imageId, note: 'Not him.' });
   }
 
-  it('takes the photo off the profile and tells its owner', async () => {
+  function startPhotoGame({ server, target, matchId }) {
+    const photo = { kind: 'freshPhoto', id: target.photoIds[0] };
+    return startGame(server, target, matchId, { ...buildGuessStory(photo.id), photo });
+  }
+
+  test('takes the photo off the profile and tells its owner', async () => {
     const fixture = await createCase();
     const { server, target } = fixture;
     await removePhoto(fixture, target.photoIds[0]);
@@ -261,7 +282,7 @@ describe('a photo removal', () => {
     expect(await readNotices(server, target)).toMatchObject([{ kind: 'photoRemoval' }]);
   });
 
-  it('leaves the case open, with its copy and a log entry', async () => {
+  test('leaves the case open, with its copy and a log entry', async () => {
     const fixture = await createCase();
     await removePhoto(fixture, fixture.target.photoIds[0]);
     expect(await getCase(fixture)).toMatchObject({
@@ -271,18 +292,29 @@ describe('a photo removal', () => {
     });
   });
 
-  it('takes the photo out of games with other matches', async () => {
+  test('takes the photo out of games with other matches', async () => {
     const fixture = await createCaseWithPeer();
-    const { server, target, peer, matchId } = fixture;
-    const photo = { kind: 'freshPhoto', id: target.photoIds[0] };
-    const setup = { game: 'guessStory', photo, statements: ['A', 'B', 'C'], solutionIndex: 0 };
-    const game = await server.call(target, 'startGame', { matchId, setup, canSpendCredit: false });
-    await removePhoto(fixture, photo.id);
-    const images = [{ kind: 'gamePhoto', id: game.messageId }];
+    const { server, target, peer } = fixture;
+    const messageId = await startPhotoGame(fixture);
+    await removePhoto(fixture, target.photoIds[0]);
+    const images = [{ kind: 'gamePhoto', id: messageId }];
     expect(await server.call(peer, 'renewImageLinks', { images })).toEqual({ images: [] });
   });
 
-  it('is refused for an image that is not in the evidence', async () => {
+  test('prevents the recovery of an expired photo that was reported in a game', async () => {
+    const pair = await createPair({ photoAgesInDays: [89] });
+    const { server, reporter, target } = pair;
+    const [photoId] = target.photoIds;
+    const matchId = await server.createMatch(reporter, target);
+    const messageId = await startPhotoGame({ ...pair, matchId });
+    server.clock.advanceTime(DAY_MS);
+
+    await removePhoto({ ...pair, reportId: await fileReport(pair) }, messageId);
+
+    await expectRefusal(server.call(target, 'recoverPhoto', { photoId }), 'photoNotFound');
+  });
+
+  test('is refused for an image that is not in the evidence', async () => {
     const fixture = await createCase({}, { uploadCount: 1 });
     await expectRefusal(removePhoto(fixture, fixture.target.uploadIds[0]), 'casePhotoUnavailable');
   });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@daylit/domain/time';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   BAN,
   createCase,
@@ -26,7 +26,7 @@ function deleteTarget({ server, target }) {
 }
 
 describe('rejoining after a deletion', () => {
-  it.each([
+  test.each([
     { title: 'keeps a ban for years', verdict: BAN, days: 1000, expected: 'banned' },
     { title: 'keeps a running suspension', verdict: SUSPEND, days: 6, expected: 'suspended' },
     { title: 'drops an ended suspension', verdict: SUSPEND, days: 7, expected: 'active' },
@@ -38,7 +38,7 @@ describe('rejoining after a deletion', () => {
     expect(await readStatus(fixture.server, await rejoinTarget(fixture))).toBe(expected);
   });
 
-  it('keeps a ban through a second deletion', async () => {
+  test('keeps a ban through a second deletion', async () => {
     const fixture = await createCase();
     await decideCase(fixture, BAN);
     await deleteTarget(fixture);
@@ -47,7 +47,7 @@ describe('rejoining after a deletion', () => {
     expect(await readStatus(fixture.server, await rejoinTarget(fixture))).toBe('banned');
   });
 
-  it('drops a ban that was reversed after the deletion', async () => {
+  test('drops a ban that was reversed after the deletion', async () => {
     const fixture = await createCase();
     await decideCase(fixture, BAN);
     await deleteTarget(fixture);
@@ -55,7 +55,7 @@ describe('rejoining after a deletion', () => {
     expect(await readStatus(fixture.server, await rejoinTarget(fixture))).toBe('active');
   });
 
-  it.each([
+  test.each([
     { title: 'inherits an open case within 90 days', days: 89, expected: 'banned' },
     { title: 'inherits no open case after 90 days', days: 90, expected: 'active' },
   ])('$title', async ({ days, expected }) => {
@@ -67,7 +67,7 @@ describe('rejoining after a deletion', () => {
     expect(await readStatus(fixture.server, rejoinedMember)).toBe(expected);
   });
 
-  it('inherits a later report about a conversation of the deleted account', async () => {
+  test('inherits a later report about a conversation of the deleted account', async () => {
     const pair = await createPair();
     await createConversation(pair, ['A threat']);
     await deleteTarget(pair);
@@ -78,7 +78,7 @@ describe('rejoining after a deletion', () => {
 });
 
 describe.each(['reporter', 'target'])('the deletion of the %s', (party) => {
-  it('removes their id and name from the case', async () => {
+  test('removes their id and name from the case', async () => {
     const fixture = await createCase({ text: 'declan said “Shut up, Maya”' });
     const { server, [party]: member } = fixture;
     await decideCase(fixture, WARN);
@@ -88,7 +88,7 @@ describe.each(['reporter', 'target'])('the deletion of the %s', (party) => {
     expect(caseText).not.toMatch(new RegExp(`${member.id}|${member.name}`, 'i'));
   });
 
-  it('keeps the text evidence only until the case closes', async () => {
+  test('keeps the text evidence only until the case closes', async () => {
     const pair = await createPair();
     await createConversation(pair, ['A threat']);
     const fixture = { ...pair, reportId: await fileReport(pair) };
@@ -98,7 +98,7 @@ describe.each(['reporter', 'target'])('the deletion of the %s', (party) => {
     expect((await getCase(fixture)).evidence).toBeNull();
   });
 
-  it('leaves them no notice of a later decision', async () => {
+  test('leaves them no notice of a later decision', async () => {
     const fixture = await createCase();
     await fixture.server.call(fixture[party], 'deleteAccount');
     await decideCase(fixture, WARN);

@@ -1,7 +1,7 @@
 import { createReport } from '@daylit/domain/safety/reports';
 import { getReports } from '@daylit/functions/safety/collections';
 import { range } from 'es-toolkit';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createModerator } from '../../support/createModerator';
 import { createTestServer } from '../../support/createTestServer';
 import { OPEN_CASES } from './safetyFixtures';
@@ -23,22 +23,22 @@ async function createQueue(reasons) {
   };
 }
 
-it('orders open cases by severity, then oldest first', async () => {
+test('orders open cases by severity, then oldest first', async () => {
   const listCaseIds = await createQueue(['other', 'scam', 'underage', 'scam']);
   expect((await listCaseIds()).ids).toEqual(['case-2', 'case-1', 'case-3', 'case-0']);
 });
 
-it('filters by reason', async () => {
+test('filters by reason', async () => {
   const listCaseIds = await createQueue(['other', 'scam']);
   expect((await listCaseIds({ reason: 'scam' })).ids).toEqual(['case-1']);
 });
 
-it('filters by state', async () => {
+test('filters by state', async () => {
   const listCaseIds = await createQueue(['other']);
   expect((await listCaseIds({ state: 'actioned' })).ids).toEqual([]);
 });
 
-it('pages through every case once', async () => {
+test('pages through every case once', async () => {
   const listCaseIds = await createQueue(range(50).map(() => 'scam'));
   const firstPage = await listCaseIds();
   const lastPage = await listCaseIds({ cursor: firstPage.cursor });

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@daylit/domain/time';
 import { range } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTinyImage } from '../../../dev/seed/createMember';
 import { captureFreshPhoto, saveUpload } from '../../../dev/seed/memberOperations';
 import { expectRefusal } from '../../support/expectRefusal';
@@ -22,7 +22,7 @@ async function reportAndReadEvidence(pair) {
 }
 
 describe('filing', () => {
-  it('stores an open report, and sanctions nobody', async () => {
+  test('stores an open report, and sanctions nobody', async () => {
     const { server, reporter, target } = await createCase({ text: ' He insulted me. ' });
     expect(await readReports(server)).toMatchObject([
       { reporterId: reporter.id, reportedId: target.id, text: 'He insulted me.', state: 'open' },
@@ -30,20 +30,20 @@ describe('filing', () => {
     expect(await readStatus(server, target)).toBe('active');
   });
 
-  it('refuses text over 500 characters', async () => {
+  test('refuses text over 500 characters', async () => {
     const request = fileReport(await createPair(), { text: 'x'.repeat(501) });
     const { reason } = await expectRefusal(request, 'invalidInput');
     expect(reason).toBe('Keep it to 500 characters or fewer.');
   });
 
-  it('stores a replayed report once', async () => {
+  test('stores a replayed report once', async () => {
     const pair = await createPair();
     await fileReport(pair, {}, { operationId: 'first-report' });
     await fileReport(pair, {}, { operationId: 'first-report' });
     expect(await readReports(pair.server)).toMatchObject([{ statements: [{}] }]);
   });
 
-  it('adds simultaneous repeat reports to one case', async () => {
+  test('adds simultaneous repeat reports to one case', async () => {
     const pair = await createPair();
     await Promise.all(['scam', 'threats', 'other'].map((reason) => fileReport(pair, { reason })));
     expect(await readReports(pair.server)).toMatchObject([
@@ -51,7 +51,7 @@ describe('filing', () => {
     ]);
   });
 
-  it('accepts a report about an unknown id without opening a case', async () => {
+  test('accepts a report about an unknown id without opening a case', async () => {
     const pair = await createPair();
     await fileReport({ ...pair, target: { id: 'unknown', name: 'Nobody' } });
     expect(await readReports(pair.server)).toEqual([]);
@@ -67,7 +67,7 @@ describe('the daily limit', () => {
     return pair;
   }
 
-  it('refuses the 21st report, but still blocks', async () => {
+  test('refuses the 21st report, but still blocks', async () => {
     const pair = await createPairAtLimit();
     pair.server.clock.advanceTime(HOUR_MS);
     const { retryAfterMs } = await expectRefusal(fileReport(pair), 'reportLimit');
@@ -75,7 +75,7 @@ describe('the daily limit', () => {
     expect(await readDeckIds(pair.server, pair.target)).toEqual([]);
   });
 
-  it('ends after a day', async () => {
+  test('ends after a day', async () => {
     const pair = await createPairAtLimit();
     pair.server.clock.advanceTime(DAY_MS);
     await fileReport(pair);
@@ -84,14 +84,14 @@ describe('the daily limit', () => {
 });
 
 describe('evidence', () => {
-  it('holds the last 100 messages, oldest first', async () => {
+  test('holds the last 100 messages, oldest first', async () => {
     const pair = await createPair();
     await createConversation(pair, range(102).map(String));
     const { messages } = await reportAndReadEvidence(pair);
     expect(messages.map(({ text }) => text)).toEqual(range(2, 102).map(String));
   });
 
-  it('is complete when the reported member blocked first', async () => {
+  test('is complete when the reported member blocked first', async () => {
     const pair = await createPair({ bio: 'My bio', uploadCount: 1 });
     await createConversation(pair, ['An insult']);
     await pair.server.call(pair.target, 'blockMember', { userId: pair.reporter.id, name: 'Maya' });
@@ -102,12 +102,12 @@ describe('evidence', () => {
     });
   });
 
-  it('leaves out the album when the pair never matched', async () => {
+  test('leaves out the album when the pair never matched', async () => {
     const pair = await createPair({ uploadCount: 1 });
     expect((await reportAndReadEvidence(pair)).images).toMatchObject([{ kind: 'freshPhoto' }]);
   });
 
-  it('leaves out images that were added after the match ended', async () => {
+  test('leaves out images that were added after the match ended', async () => {
     const pair = await createPair();
     const { server, reporter, target } = pair;
     await server.createMatch(reporter, target);
@@ -118,19 +118,19 @@ describe('evidence', () => {
     expect((await reportAndReadEvidence(pair)).images).toMatchObject([{ id: target.photoIds[0] }]);
   });
 
-  it('is empty for an incognito member whom the reporter never met', async () => {
+  test('is empty for an incognito member whom the reporter never met', async () => {
     const pair = await createPair();
     await updateMember(pair.server, pair.target, { incognito: true });
     expect(await reportAndReadEvidence(pair)).toEqual({ profile: null, images: [], messages: [] });
   });
 
-  it('keeps the bio as it was reported', async () => {
+  test('keeps the bio as it was reported', async () => {
     const fixture = await createCase({}, { bio: 'Send me money' });
     await updateMember(fixture.server, fixture.target, { bio: 'I like walks' });
     expect((await getCase(fixture)).evidence.profile.bio).toBe('Send me money');
   });
 
-  it.each([
+  test.each([
     {
       title: 'keeps a deleted photo’s files for 89 days after the decision',
       days: 89,

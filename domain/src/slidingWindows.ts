@@ -1,12 +1,12 @@
-import type { RateLimit } from '../contract/operation';
+import type { RateLimit } from './contract/operation';
 
-/** How long until every sliding window admits another send. Zero when they already do. */
-export function getSendDelayMs(
-  sentTimes: readonly number[],
+/** How long until every sliding window admits another call. Zero when they already do. */
+export function getRetryDelayMs(
+  callTimes: readonly number[],
   limits: readonly RateLimit[],
   now: number,
 ): number {
-  const ascendingTimes = [...sentTimes].sort((first, second) => first - second);
+  const ascendingTimes = [...callTimes].sort((first, second) => first - second);
   const delays = limits.map(({ maxCalls, windowMs }) => {
     const blockingTime = ascendingTimes.at(-maxCalls);
     return blockingTime === undefined ? 0 : blockingTime + windowMs - now;
