@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@daylit/domain/time';
-import { countBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { findSignInCode } from '../../../dev/services/findSignInCode';
 import { createTestServer, type TestServer } from '../../support/createTestServer';

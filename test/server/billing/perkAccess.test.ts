@@ -11,7 +11,7 @@ import { createBillingServer, PERIOD_MS } from './billingFixtures';
 
 type Member = { id: string };
 
-const PASSED_MEMBER_ID = 'passed-member';
+const OTHER_MEMBER = { id: 'noor', name: 'Noor' };
 
 const server = createBillingServer();
 const environment = await createRulesEnvironment(server.projectId);
@@ -47,7 +47,7 @@ const MEMBERSHIPS = [
 
 interface PerkCase {
   /** Uses the perk through the API and returns its observable effect. */
-  callApi: (member: Member, other: Member) => Promise<unknown>;
+  callApi: (member: Member) => Promise<unknown>;
   expectedEffect: object;
   refusalCode: RefusalCode;
   /** The document writes that would give the perk without the server. */
@@ -56,8 +56,8 @@ interface PerkCase {
 
 const PERK_CASES: Record<Perk, PerkCase> = {
   likedYou: {
-    async callApi(member, other) {
-      await server.call(other, 'sendSwipe', { toId: member.id, kind: 'like' });
+    async callApi(member) {
+      await server.call(OTHER_MEMBER, 'sendSwipe', { toId: member.id, kind: 'like' });
       return server.call(member, 'listLikedYou');
     },
     expectedEffect: { cards: [{ name: 'Noor' }] },
@@ -68,28 +68,28 @@ const PERK_CASES: Record<Perk, PerkCase> = {
     ],
   },
   unlimitedLikes: {
-    async callApi(member, other) {
+    async callApi(member) {
       await server.collections.balances
         .doc(member.id)
         .update({ likesToday: DAILY_ALLOWANCES.likes, likesResetAt: now + HOUR_MS });
-      await server.call(member, 'sendSwipe', { toId: other.id, kind: 'like' });
-      return server.readDocument(`swipes/${member.id}_${other.id}`);
+      await server.call(member, 'sendSwipe', { toId: OTHER_MEMBER.id, kind: 'like' });
+      return server.readDocument(`swipes/${member.id}_${OTHER_MEMBER.id}`);
     },
     expectedEffect: { kind: 'like' },
     refusalCode: 'noLikesLeft',
     listWrites: (userId) => [
       [`balances/${userId}`, { likesToday: -100 }],
-      [`swipes/${userId}_noor`, { fromId: userId, toId: 'noor', kind: 'like', rewound: false }],
+      [`swipes/${userId}_sam`, { fromId: userId, toId: 'sam', kind: 'like', rewound: false }],
     ],
   },
   rewind: {
-    async callApi(member, other) {
-      await server.call(member, 'sendSwipe', { toId: other.id, kind: 'pass' });
+    async callApi(member) {
+      await server.call(member, 'sendSwipe', { toId: OTHER_MEMBER.id, kind: 'pass' });
       return server.call(member, 'rewindSwipe');
     },
     expectedEffect: { card: { name: 'Noor' } },
     refusalCode: 'subscriptionRequired',
-    listWrites: (userId) => [[`swipes/${userId}_${PASSED_MEMBER_ID}`, { rewound: true }]],
+    listWrites: (userId) => [[`swipes/${userId}_${OTHER_MEMBER.id}`, { rewound: true }]],
   },
   weeklyBoost: {
     callApi: (member) => server.call(member, 'startBoost'),
@@ -134,7 +134,7 @@ const PERK_CASES: Record<Perk, PerkCase> = {
   },
 };
 
-beforeAll(() => server.createMember({ id: PASSED_MEMBER_ID }));
+beforeAll(() => server.createMember(OTHER_MEMBER));
 
 describe.each(MEMBERSHIPS)('a $state member', ({ hasPerks, applyEvents }) => {
   async function createMember() {
@@ -145,9 +145,9 @@ describe.each(MEMBERSHIPS)('a $state member', ({ hasPerks, applyEvents }) => {
 
   test.each(PERKS)(`${hasPerks ? 'gets' : 'is refused'} %s through the API`, async (perk) => {
     const { callApi, expectedEffect, refusalCode } = PERK_CASES[perk];
-    const members = await Promise.all([createMember(), server.createMember({ name: 'Noor' })]);
-    if (hasPerks) expect(await callApi(...members)).toMatchObject(expectedEffect);
-    else await expectRefusal(callApi(...members), refusalCode);
+    const member = await createMember();
+    if (hasPerks) expect(await callApi(member)).toMatchObject(expectedEffect);
+    else await expectRefusal(callApi(member), refusalCode);
   });
 
   describe('who has passed on someone', () => {
@@ -157,7 +157,7 @@ describe.each(MEMBERSHIPS)('a $state member', ({ hasPerks, applyEvents }) => {
 
     beforeAll(async () => {
       member = await createMember();
-      await server.call(member, 'sendSwipe', { toId: PASSED_MEMBER_ID, kind: 'pass' });
+      await server.call(member, 'sendSwipe', { toId: OTHER_MEMBER.id, kind: 'pass' });
     });
 
     test.each(PERKS)('cannot get %s by a direct write', async (perk) => {

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   buildGuessStory,
   setMemberStatus,
@@ -23,8 +23,15 @@ describe('answering', () => {
     return { ...chat, messageId, answerGame };
   }
 
+  /** For the tests that leave the game open. */
+  let sharedGame;
+
+  beforeAll(async () => {
+    sharedGame = await createOpenGame();
+  });
+
   test('keeps the solution out of an open game', async () => {
-    const { sam, matchId, messageId, readMessage } = await createOpenGame();
+    const { sam, matchId, messageId, readMessage } = sharedGame;
     expect(await readMessage(messageId)).toEqual({
       id: messageId,
       channelId: matchId,
@@ -49,7 +56,7 @@ describe('answering', () => {
   });
 
   test('refuses the sender', async () => {
-    const { sam, answerGame } = await createOpenGame();
+    const { sam, answerGame } = sharedGame;
     await expectRefusal(answerGame(sam), 'ownGame');
   });
 
@@ -66,12 +73,12 @@ describe('answering', () => {
   });
 
   test('refuses an option that does not exist', async () => {
-    const { maya, answerGame } = await createOpenGame();
+    const { maya, answerGame } = sharedGame;
     await expectRefusal(answerGame(maya, [3]), 'incompleteAnswer');
   });
 
   test('refuses a stranger', async () => {
-    const { server, answerGame } = await createOpenGame();
+    const { server, answerGame } = sharedGame;
     await expectRefusal(answerGame(await server.createMember()), 'conversationEnded');
   });
 

@@ -18,11 +18,12 @@ import {
   reverseDecision,
   SUSPEND,
   WARN,
+  WITH_PHOTO,
 } from './safetyFixtures';
 
 /** A case whose target is matched with a third member. */
 async function createCaseWithPeer() {
-  const fixture = await createCase();
+  const fixture = await createCase({}, WITH_PHOTO);
   const peer = await fixture.server.createMember();
   const matchId = await fixture.server.createMatch(fixture.target, peer);
   return { ...fixture, peer, matchId };
@@ -128,10 +129,11 @@ describe('a suspension', () => {
   }
 
   test('hides the member', async () => {
-    const fixture = await createCase();
-    await decideCase(fixture, SUSPEND);
+    const fixture = await createCase({}, WITH_PHOTO);
     const viewer = await fixture.server.createMember();
-    expect(await readDeckIds(fixture.server, viewer)).toEqual([fixture.reporter.id]);
+    expect(await readDeckIds(fixture.server, viewer)).toEqual([fixture.target.id]);
+    await decideCase(fixture, SUSPEND);
+    expect(await readDeckIds(fixture.server, viewer)).toEqual([]);
   });
 
   test('keeps the member’s matches', async () => {
@@ -148,7 +150,7 @@ describe('a suspension', () => {
   });
 
   test('shows the member again when the run that lifted it was interrupted', async () => {
-    const fixture = await createCase();
+    const fixture = await createCase({}, WITH_PHOTO);
     const { server, target } = fixture;
     await decideCase(fixture, SUSPEND);
     vi.spyOn(server.collections.cards, 'doc').mockImplementationOnce(() => {
@@ -275,7 +277,7 @@ describe('a photo removal', () => {
   }
 
   test('takes the photo off the profile and tells its owner', async () => {
-    const fixture = await createCase();
+    const fixture = await createCase({}, WITH_PHOTO);
     const { server, target } = fixture;
     await removePhoto(fixture, target.photoIds[0]);
     expect((await server.readDocument(`cards/${target.id}`)).photos).toEqual([]);
@@ -283,7 +285,7 @@ describe('a photo removal', () => {
   });
 
   test('leaves the case open, with its copy and a log entry', async () => {
-    const fixture = await createCase();
+    const fixture = await createCase({}, WITH_PHOTO);
     await removePhoto(fixture, fixture.target.photoIds[0]);
     expect(await getCase(fixture)).toMatchObject({
       summary: { state: 'open' },

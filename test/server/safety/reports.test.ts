@@ -15,6 +15,7 @@ import {
   getCase,
   readReports,
   readStatus,
+  WITH_PHOTO,
 } from './safetyFixtures';
 
 async function reportAndReadEvidence(pair) {
@@ -138,7 +139,7 @@ describe('evidence', () => {
     },
     { title: 'removes a deleted photo’s files 90 days after the decision', days: 90, expected: 0 },
   ])('$title', async ({ days, expected }) => {
-    const fixture = await createCase();
+    const fixture = await createCase({}, WITH_PHOTO);
     const { server, target } = fixture;
     const otherFileCount = server.mediaStore.files.size - 2;
     await server.call(target, 'deleteOwnImage', { kind: 'freshPhoto', id: target.photoIds[0] });

@@ -10,10 +10,13 @@ export const SUSPEND = { action: 'suspend', reason: 'harassment', days: 7 };
 export const BAN = { action: 'ban', reason: 'threats' };
 export const OPEN_CASES = { state: 'open', reason: null, cursor: null };
 
-export async function createPair(targetOptions = {}) {
+export const WITH_PHOTO = { photoAgesInDays: [0] };
+const WITHOUT_PHOTO = { photoAgesInDays: [] };
+
+export async function createPair(targetOptions = {}, reporterOptions = {}) {
   const server = createTestServer();
   const [reporter, target, moderator] = await Promise.all([
-    server.createMember({ name: 'Maya' }),
+    server.createMember({ name: 'Maya', ...reporterOptions }),
     server.createMember({ name: 'Declan', ...targetOptions }),
     createModerator(server),
   ]);
@@ -29,8 +32,9 @@ export async function fileReport({ server, reporter, target }, statement = {}, c
     ?.id;
 }
 
+/** Its members have no photos by default, because saving one is most of the set-up time. */
 export async function createCase(statement = {}, targetOptions = {}) {
-  const pair = await createPair(targetOptions);
+  const pair = await createPair({ ...WITHOUT_PHOTO, ...targetOptions }, WITHOUT_PHOTO);
   return { ...pair, reportId: await fileReport(pair, statement) };
 }
 
