@@ -18,6 +18,6 @@ test('an entry decodes to the candidate that it encodes', () => {
 
 test('the stored format is stable', () => {
   expect(encodeIndexEntry(buildCandidate({ badgeIds: ['outdoorsy'] }))).toBe(
-    'candidate,2,1996-06-01,0,0,0,eycs20,,0,0,1799496000000,1799409600000',
+    'candidate,21996-06-0100eycs20------00000000000000000J;jDN800J;e:hH00',
   );
 });

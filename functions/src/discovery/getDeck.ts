@@ -2,7 +2,7 @@ import type { Candidate } from '@daylit/domain/discovery/candidate';
 import { rankCandidates, type ViewerHistory } from '@daylit/domain/discovery/ranking';
 import type { StoredCard } from '@daylit/domain/discovery/storedCard';
 import { DISCOVERY_LIMITS } from '@daylit/domain/limits/discovery';
-import { isEqual } from 'es-toolkit';
+import { flatten, isEqual } from 'es-toolkit';
 import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { readLikerCards } from './likeEviction';
@@ -22,7 +22,7 @@ export async function getDeck(context: MemberContext, { excludedIds }: ParsedInp
   ]);
   assertLivePhoto(ownCard.data(), now);
 
-  const indexed = pages.flatMap((page) => page.candidates);
+  const indexed = flatten(pages.map((page) => page.candidates));
   const queue = rankCandidates(viewer, history, indexed, now).map(({ candidate }) => candidate);
   const [nearbyCards, distantCards] = await Promise.all([
     readVerifiedCards(context, queue, pages),

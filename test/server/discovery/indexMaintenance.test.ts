@@ -1,5 +1,5 @@
+import { decodeIndexEntry, encodeIndexEntry } from '@daylit/domain/discovery/indexEntry';
 import { getPartitionIdOfPage, INDEX_PAGE_CAPACITY } from '@daylit/domain/discovery/indexPage';
-import { MINUTE_MS } from '@daylit/domain/time';
 import { commitOptimistically } from '@daylit/functions/core/optimisticCommit';
 import { getIndexPages, getIndexPartitions } from '@daylit/functions/discovery/indexPages';
 import { getLikerPageRef, LIKER_PAGE_CAPACITY } from '@daylit/functions/discovery/likerLists';
@@ -75,7 +75,10 @@ describe('a deck', () => {
       'with outdated values',
       () =>
         pageRef.update({
-          [`changes.${member.id}`]: entry.replace(',,0,0,', `,,0,${Date.now() + MINUTE_MS},`),
+          [`changes.${member.id}`]: encodeIndexEntry({
+            ...decodeIndexEntry(entry, 'woman'),
+            earnedLevelSum: 9,
+          }),
         }),
     ],
     [
