@@ -8,16 +8,9 @@ type RadioRowProps = Pick<RowContentProps, 'title' | 'subtitle' | 'right'> & {
   selected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
-  disabled?: boolean;
 };
 
-export function RadioRow({
-  selected,
-  onPress,
-  role = 'radio',
-  disabled,
-  ...contentProps
-}: RadioRowProps) {
+export function RadioRow({ selected, onPress, role = 'radio', ...contentProps }: RadioRowProps) {
   const indicator = (
     <View style={[styles.indicator, styles[role], selected && styles.selectedIndicator]}>
       {selected && <Icon name="check" size={12} tone="onLight" />}
@@ -27,7 +20,6 @@ export function RadioRow({
     <Touchable
       role={role}
       aria-checked={selected}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.row, selected && styles.selectedRow]}
     >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -31,7 +31,6 @@ type SheetPanelProps = {
   footer?: ReactNode;
   /** Takes the maximum height, for content whose size changes, such as search results. */
   fullHeight?: boolean;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
@@ -55,7 +54,6 @@ function SheetPanel({
   hideTitle,
   footer,
   fullHeight,
-  contentStyle,
   children,
 }: SheetPanelProps) {
   const { top } = useSafeAreaInsets();
@@ -96,7 +94,7 @@ function SheetPanel({
           <FormScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, contentStyle]}
+            contentContainerStyle={styles.content}
           >
             {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
             {children}

@@ -15,8 +15,6 @@ import { FieldError } from './FieldError';
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
   value: string;
-  /** Keeps `label` as the accessible name only. */
-  hideLabel?: boolean;
   error?: string | null;
   hint?: string;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
@@ -29,7 +27,6 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
 export function TextField({
   label,
   value,
-  hideLabel,
   error,
   hint,
   characterLimit,
@@ -44,11 +41,9 @@ export function TextField({
   const hasFooter = Boolean(error || hint || characterLimit);
   return (
     <View style={[styles.field, style]}>
-      {!hideLabel && (
-        <AppText aria-hidden variant="label" tone="secondary">
-          {label}
-        </AppText>
-      )}
+      <AppText aria-hidden variant="label" tone="secondary">
+        {label}
+      </AppText>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

@@ -17,7 +17,6 @@ export const colors = {
   selected: '#FFFFFF',
   photoPill: 'rgba(0, 0, 0, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  scrimStrong: 'rgba(0, 0, 0, 0.85)',
   transparent: 'transparent',
 
   text: '#FFFFFF',
@@ -48,8 +47,6 @@ export const gradients = {
   gold: ['#FFE45C', '#FFC400'],
   /** Vertical, under text at the bottom of a photo. */
   photoScrim: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.7)', 'rgba(0, 0, 0, 0.92)'],
-  /** Vertical, under controls at the top of a photo. */
-  photoScrimTop: ['rgba(0, 0, 0, 0.45)', 'rgba(0, 0, 0, 0)'],
   /** Vertical, fades scrolling content into the page. */
   pageFade: ['rgba(19, 19, 19, 0)', colors.page],
 } as const;

@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { renderScreen } from './support/renderScreen';
 import { SAMPLE_CONTENT, SAMPLE_MATCH } from './support/sampleContent';
 
@@ -35,4 +36,16 @@ test('two presses block a match and close the chat', async () => {
   fireEvent.press(screen.getByText('Block'));
   expect(await screen.findByText('Maya is blocked.')).toBeOnTheScreen();
   expect(navigation.getState().routes).toMatchObject([{ name: 'Tabs' }]);
+});
+
+test('a notification returns to its chat when another screen covers it', async () => {
+  const onPress = jest.fn(() => noop);
+  const ports = { notifications: { onPress, getLaunchMessage: async () => null } };
+  const { navigation } = await renderScreen('Chat', { matchId }, { ...SAMPLE_CONTENT, ports });
+  await act(async () => navigation.navigate('ProfileView', { userId: 'maya' }));
+
+  const message = { kind: 'message', recipientId: 'sam', matchId };
+  await act(async () => onPress.mock.calls.forEach(([listener]) => listener(message)));
+
+  expect(navigation.getState().routes).toMatchObject([{ name: 'Tabs' }, { name: 'Chat' }]);
 });

@@ -23,6 +23,17 @@ export function usePushMessages(): void {
     );
   }
 
+  function openChat(matchId: string) {
+    const topChat = navigationContainer
+      ?.getRootState()
+      ?.routes.findLast(({ name }) => name === 'Chat');
+    // A second screen for the same chat would hold a stale draft.
+    const isInStack = isEqual(topChat?.params, { matchId });
+    navigation.dispatch(
+      isInStack ? StackActions.popTo('Chat', { matchId }) : StackActions.push('Chat', { matchId }),
+    );
+  }
+
   const displayMessage = useEffectEvent(async (message: PushMessage) => {
     if (message.recipientId !== userId || isChatOnScreen(message.matchId)) return;
     await notifications.displayMessage(message);
@@ -36,8 +47,7 @@ export function usePushMessages(): void {
     } else if (matchId === undefined) {
       navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true });
     } else {
-      // Pushed, because `navigate` would hand the new match to a chat that is already open.
-      navigation.dispatch(StackActions.push('Chat', { matchId }));
+      openChat(matchId);
     }
   });
 

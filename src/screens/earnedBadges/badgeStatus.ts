@@ -5,7 +5,7 @@ import type { EarnedBadge } from '@daylit/domain/model/earnedBadges';
 import { DAY_MS } from '@daylit/domain/time';
 import { formatCount } from '../../utils/formatCount';
 
-export interface BadgeStatus {
+interface BadgeStatus {
   text: string;
   fraction: number;
 }

@@ -22,8 +22,6 @@ export function PerkStatusBar() {
   const openIncognitoDialog = useOpenIncognitoDialog();
   const [isBoostSheetOpen, setIsBoostSheetOpen] = useState(false);
   const perkCount = compact([boostRemainingMs > 0, isIncognito, travelCityName !== null]).length;
-  const isCompact = perkCount > 1;
-  const incognitoLabel = isCompact ? 'Incognito' : 'Incognito is on';
 
   return (
     <>
@@ -42,7 +40,7 @@ export function PerkStatusBar() {
             <StatusPill
               icon={PERK_COPY.incognito.icon}
               tone="gold"
-              label={isIncognitoLapsed ? 'Still hidden · Swiping is paused' : incognitoLabel}
+              label={isIncognitoLapsed ? 'Still hidden · Swiping is paused' : 'Incognito is on'}
               onPress={openIncognitoDialog}
             />
           )}
@@ -54,7 +52,7 @@ export function PerkStatusBar() {
                 label={`Visiting ${travelCityName}`}
                 onPress={openTravel}
               />
-              {isCompact ? (
+              {perkCount > 1 ? (
                 <IconButton
                   icon="house"
                   label="Back home"

@@ -7,12 +7,9 @@ import { httpsCallable } from 'firebase/functions';
 import { App } from '../../../App';
 import type { RootRouteParams } from '../../../src/navigation/routeParams';
 import type { AppPorts } from '../../../src/services/ports';
-import type { RootState } from '../../../src/store/storeTypes';
 import { createFakePorts } from './createFakePorts';
 import { setFakeDocuments } from './fakeFirestore';
 import { createMemberDocuments, USER_ID } from './memberDocuments';
-
-import * as persistence from '../../../src/store/persistence';
 
 const SETTLE_TIME_MS = 500;
 
@@ -23,7 +20,6 @@ interface AppOptions {
   documents?: Record<string, object> | null;
   /** Results by operation name. Any other operation stays pending. */
   results?: Partial<Record<OperationName, unknown>>;
-  preloadedState?: Partial<RootState>;
   ports?: Partial<AppPorts>;
 }
 
@@ -42,12 +38,10 @@ export async function renderApp({
   userId = USER_ID,
   documents = createMemberDocuments(),
   results = {},
-  preloadedState = {},
   ports: portOverrides,
 }: AppOptions = {}) {
   await AsyncStorage.clear();
   setFakeDocuments(documents);
-  jest.spyOn(persistence, 'loadPersistedState').mockResolvedValue(preloadedState);
   httpsCallable.mockReturnValue(async ({ operation }) =>
     operation in results
       ? { data: { result: results[operation], serverTime: Date.now() } }
