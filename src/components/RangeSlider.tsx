@@ -22,7 +22,6 @@ export function RangeSlider({
   value: [lower, upper],
   min,
   max,
-
   onChange,
 }: RangeSliderProps) {
   const lowerThumb: SliderThumb = {

@@ -13,15 +13,7 @@ type ValueSliderProps = {
   formatValue: (value: number) => string;
 };
 
-export function ValueSlider({
-  label,
-  value,
-  min,
-  max,
-
-  onChange,
-  formatValue,
-}: ValueSliderProps) {
+export function ValueSlider({ label, value, min, max, onChange, formatValue }: ValueSliderProps) {
   const thumb = { label, value, valueText: formatValue(value), min, max, onChange };
   return (
     <View>
