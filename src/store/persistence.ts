@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { delay, pick } from 'es-toolkit';
 import { readAccountValue, writeAccountValues } from '../services/accountStorage';
 import type { CrashReporter } from '../services/ports';
 import { trimConversations } from './conversations/trimConversations';
@@ -40,7 +40,8 @@ export function startPersistence(store: AppStore, userId: string, crashReporter:
   /** Resolves once the current state is in storage. */
   function flush(): Promise<void> {
     if (isStopped) return lastWrite;
-    lastWrite = lastWrite
+    // Yields first, so that a gesture is drawn before its state is serialized and sent.
+    lastWrite = Promise.all([lastWrite, delay(0)])
       .then(saveChangedSlices)
       .catch((error: unknown) => crashReporter.reportError(error));
     return lastWrite;

@@ -31,7 +31,7 @@ export function getPartitionId({ cell, gender }: Partition): string {
   return `${cell}_${gender}`;
 }
 
-export function getPageId(partition: Partition, pageNumber: number): string {
+function getPageId(partition: Partition, pageNumber: number): string {
   return `${getPartitionId(partition)}_${pageNumber}`;
 }
 

@@ -5,6 +5,9 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { ServerPorts, ServerSettings } from '../ports';
 import { createCollections } from './collections';
 
+/** With HTTP/2's default of 64 kB, reading an index page takes several round trips. */
+const FLOW_CONTROL_WINDOW_BYTES = 8 * 1024 * 1024;
+
 export interface ServerContext {
   firestore: Firestore;
   auth: Auth;
@@ -38,6 +41,7 @@ export function createServerContext(
   settings: ServerSettings,
 ): ServerContext {
   const firestore = getFirestore(app);
+  firestore.settings({ 'grpc-node.flow_control_window': FLOW_CONTROL_WINDOW_BYTES });
   return {
     firestore,
     auth: getAuth(app),

@@ -9,18 +9,17 @@ import { readLikerCards } from './likeEviction';
 import { createMemberCard, readStoredCards } from './memberCards';
 import { readNearbyCandidates, type CandidatePage } from './nearbyCandidates';
 import { repairMemberIndex } from './syncMemberIndex';
-import { assertLivePhoto, readViewer, readViewerHistory } from './viewerState';
+import { assertLivePhoto, readViewer, readViewerState } from './viewerState';
 
 /** Ranks every nearby index entry in memory, then reads one card per winner to verify it. */
 export async function getDeck(context: MemberContext, { excludedIds }: ParsedInput<'getDeck'>) {
   const { now } = context;
   const viewer = await readViewer(context);
-  const [ownCard, history, pages] = await Promise.all([
-    context.collections.cards.doc(context.userId).get(),
-    readViewerHistory(context, excludedIds),
+  const [{ ownCard, history }, pages] = await Promise.all([
+    readViewerState(context, excludedIds),
     readNearbyCandidates(context, viewer),
   ]);
-  assertLivePhoto(ownCard.data(), now);
+  assertLivePhoto(ownCard, now);
 
   const indexed = flatten(pages.map((page) => page.candidates));
   const queue = rankCandidates(viewer, history, indexed, now).map(({ candidate }) => candidate);

@@ -7,7 +7,7 @@ import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { readLikerCards } from './likeEviction';
 import { createMemberCard } from './memberCards';
-import { readViewer, readViewerHistory } from './viewerState';
+import { readViewer, readViewerState } from './viewerState';
 
 /** Bounds the round trips when many likers in a row are hidden. */
 const MIN_READ_BATCH_SIZE = 5;
@@ -43,7 +43,7 @@ async function readVisibleLikers(
   cursor: PendingLike | null,
   minCount: number,
 ) {
-  const { receivedLikes, swipedIds, blockedIds } = await readViewerHistory(context);
+  const { receivedLikes, swipedIds, blockedIds } = (await readViewerState(context)).history;
   const queue = [...receivedLikes]
     .map(([likerId, like]) => ({ likerId, ...like }))
     .filter(({ likerId }) => !swipedIds.has(likerId) && !blockedIds.has(likerId))

@@ -16,11 +16,12 @@ export async function readViewer(context: MemberContext): Promise<Viewer> {
 }
 
 /** `excludedIds` are treated as already swiped. */
-export async function readViewerHistory(
+export async function readViewerState(
   context: MemberContext,
   excludedIds: readonly string[] = [],
-): Promise<ViewerHistory> {
-  const [seenList, firstLikerPage] = await readDocuments(context, [
+): Promise<{ ownCard: StoredCard | undefined; history: ViewerHistory }> {
+  const [ownCard, seenList, firstLikerPage] = await readDocuments(context, [
+    context.collections.cards.doc(context.userId),
     getSeenListRef(context, context.userId),
     getLikerPageRef(context, context.userId, 0),
   ]);
@@ -28,11 +29,12 @@ export async function readViewerHistory(
     readSwipedIds(context, seenList),
     readLikerPages(context, context.userId, firstLikerPage),
   ]);
-  return {
+  const history = {
     swipedIds: new Set(swipedIds.concat(excludedIds)),
     blockedIds: getBlockedIds(seenList),
     receivedLikes: parseReceivedLikes(likerPages),
   };
+  return { ownCard: ownCard.data(), history };
 }
 
 export function assertLivePhoto(
