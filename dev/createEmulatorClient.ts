@@ -7,7 +7,10 @@ import { FUNCTIONS_REGION, LOOPBACK_HOST, PROJECT_ID, type StackPorts } from './
 
 export function createEmulatorClient(ports: StackPorts, persistence: Persistence): FirebaseClient {
   const options = { projectId: PROJECT_ID, apiKey: 'emulator-api-key' };
-  const client = createFirebaseClient(options, FUNCTIONS_REGION, persistence);
+  // A streamed snapshot from the emulator is sometimes held back until the next heartbeat.
+  const client = createFirebaseClient(options, FUNCTIONS_REGION, persistence, {
+    experimentalForceLongPolling: true,
+  });
   connectAuthEmulator(client.auth, `http://${LOOPBACK_HOST}:${ports.auth}`, {
     disableWarnings: true,
   });

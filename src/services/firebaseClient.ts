@@ -1,6 +1,6 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore, type FirestoreSettings } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseClient } from './ports';
 
@@ -8,11 +8,12 @@ export function createFirebaseClient(
   options: FirebaseOptions,
   functionsRegion: string,
   persistence: Persistence,
+  firestoreSettings: FirestoreSettings = {},
 ): FirebaseClient {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app, functionsRegion),
   };
 }

@@ -18,12 +18,14 @@ import {
 import { testStack } from './testStack';
 
 const pendingCleanups: (() => Promise<void>)[] = [];
+/** Reused, because the emulator takes about 100 ms to set up each new project. */
+const clearedProjectIds: string[] = [];
 
 export type TestServer = ReturnType<typeof createTestServer>;
 
-/** An in-process server on a new, empty emulator project, where no trigger fires. */
+/** An in-process server on an empty emulator project of its own, where no trigger fires. */
 export function createTestServer(portOverrides: Partial<ServerPorts> = {}) {
-  const projectId = `demo-test-${randomUUID().slice(0, 8)}`;
+  const projectId = clearedProjectIds.pop() ?? `demo-test-${randomUUID().slice(0, 8)}`;
   const adminApp = createAdminApp(testStack.ports, projectId);
   const clock = createTestClock();
   const memoryPorts = {
@@ -41,6 +43,7 @@ export function createTestServer(portOverrides: Partial<ServerPorts> = {}) {
   pendingCleanups.push(async () => {
     await context.firestore.terminate();
     await Promise.all([deleteApp(adminApp), clearProject(testStack, projectId)]);
+    clearedProjectIds.push(projectId);
   });
   return { ...createServerHelpers(context, LISBON), ...memoryPorts, projectId };
 }

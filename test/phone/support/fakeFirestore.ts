@@ -46,7 +46,7 @@ export function onSnapshot(reference: Reference, _options: object, onNext: () =>
   return noop;
 }
 
-export const getFirestore = () => ({});
+export const initializeFirestore = () => ({});
 export const query = (reference: Reference, ...constraints: (Filter | undefined)[]) => ({
   ...reference,
   filters: compact(constraints),

@@ -15,12 +15,14 @@ import type { DeviceState } from '../../../dev/web/deviceState';
 import { createIpAddress } from '../createIpAddress';
 import { testStack } from '../testStack';
 import { createStackServer } from './createStackServer';
+import { setAirplaneMode } from './device';
 import { createErrorMonitor } from './errorMonitor';
 import { trackPendingRequests } from './pendingRequests';
 import { PHONE_SIZES, type PhoneSize } from './phoneSizes';
 
 const APP_URL = getPageUrl(testStack.ports.app);
 const CONSOLE_URL = getPageUrl(testStack.ports.console);
+const DISCONNECT_TIMEOUT_MS = 1000;
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
 export interface FixtureOptions {
@@ -52,6 +54,21 @@ function assignClientAddress(context: BrowserContext) {
   return context.route(getFunctionUrl(testStack.ports, 'signIn'), (route) =>
     route.fallback({ headers: { ...route.request().headers(), 'x-forwarded-for': ipAddress } }),
   );
+}
+
+/** The emulator keeps re-running the queries of a page that closes without disconnecting. */
+async function closeContext(context: BrowserContext) {
+  for (const page of context.pages().filter((page) => page.url().startsWith(APP_URL))) {
+    const termination = page.waitForRequest(/Listen.*TYPE=terminate/, {
+      timeout: DISCONNECT_TIMEOUT_MS,
+    });
+    // A page that is signed out or offline has nothing to terminate.
+    await Promise.allSettled([
+      termination.then((request) => request.response()),
+      setAirplaneMode(page, true),
+    ]);
+  }
+  await context.close();
 }
 
 export const test = base.extend<TestFixtures & FixtureOptions, { serverContext: ServerContext }>({
@@ -87,7 +104,7 @@ export const test = base.extend<TestFixtures & FixtureOptions, { serverContext: 
       return context.newPage();
     });
     expect.soft(errorMonitor.listUndeclaredErrors(), 'undeclared browser errors').toEqual([]);
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
   },
 
   openPhone: ({ createPage, phoneSize, server }, use) =>
