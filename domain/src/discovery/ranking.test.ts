@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { buildCandidate, buildViewer, LISBON, NOW, TOKYO } from '../../../test/fixtures/candidates';
 import { snapPosition } from '../geo/position';
-import { rankCandidates } from './ranking';
+import { selectDeck } from './ranking';
 
 const PORTO = snapPosition(41.15, -8.61);
 
@@ -16,13 +17,20 @@ function rankIds(overridesById, { prefs = {}, swipedIds = [], blockedIds = [], l
   const candidates = Object.entries(overridesById).map(([id, overrides]) =>
     buildCandidate({ id, ...overrides }),
   );
-  return rankCandidates(buildViewer(prefs), history, candidates, NOW).map(
-    ({ candidate }) => candidate.id,
-  );
+  return selectDeck(buildViewer(prefs), history, candidates, NOW).map(({ id }) => id);
 }
 
 test('a higher score comes first', () => {
   expect(rankIds({ a: {}, b: { earnedLevelSum: 1 } })).toEqual(['b', 'a']);
+});
+
+test('a deck holds the best 20, wherever they stand in the input', () => {
+  const ids = range(100, 200).map(String);
+  const candidates = ids.map((id, index) => [
+    id,
+    { homeGeohash: snapPosition(LISBON.lat + (100 - index) / 100, LISBON.lng).geohash },
+  ]);
+  expect(rankIds(Object.fromEntries(candidates))).toEqual(ids.slice(-20).reverse());
 });
 
 test('equal scores are ordered by id', () => {

@@ -1,5 +1,5 @@
-import { memoize } from 'es-toolkit';
 import { decodePosition, getDistanceKm, roundDistanceKm } from '../geo/position';
+import { DISCOVERY_LIMITS } from '../limits/discovery';
 import { getMemberAge } from '../profile/age';
 import { getUtcDate } from '../time';
 import { getCurrentGeohash, type Candidate } from './candidate';
@@ -20,40 +20,56 @@ export interface ViewerHistory {
   receivedLikes: ReadonlyMap<string, ReceivedLike>;
 }
 
-export interface RankedCandidate {
+interface RankedCandidate {
   candidate: Candidate;
   isSuperLiker: boolean;
   score: number;
 }
 
-/** Filters and orders `candidates`, which must all have the status `active`. */
-export function rankCandidates(
+export function isSuperLiker(history: ViewerHistory, userId: string): boolean {
+  return history.receivedLikes.get(userId)?.isSuper ?? false;
+}
+
+/** The best of `candidates`, in order. They must all have the status `active`. */
+export function selectDeck(
   viewer: Viewer,
   history: ViewerHistory,
-  candidates: Iterable<Candidate>,
+  candidates: readonly Candidate[],
   now: number,
-): RankedCandidate[] {
+): Candidate[] {
+  const { deckSize } = DISCOVERY_LIMITS;
   const utcDate = getUtcDate(now);
   const radiusKm = getSearchRadiusKm(viewer);
-  const getDistanceTo = memoize((geohash: string) =>
-    getDistanceKm(viewer.position, decodePosition(geohash)),
-  );
 
-  const ranked: RankedCandidate[] = [];
+  let deck: RankedCandidate[] = [];
+  function canEnterDeck(ranked: RankedCandidate): boolean {
+    const lastRanked = deck[deckSize - 1];
+    return lastRanked === undefined || compareRank(ranked, lastRanked) < 0;
+  }
+
   for (const candidate of candidates) {
-    if (!isEligible(viewer, history, candidate, now)) continue;
-
-    const isSuperLiker = history.receivedLikes.get(candidate.id)?.isSuper ?? false;
     const age = getMemberAge(candidate.birthDate, utcDate);
-    const distanceKm = getDistanceTo(getCurrentGeohash(candidate, now));
+    // Distance is the costliest factor and only lowers a score, so most candidates never need it.
+    const upperBound = {
+      candidate,
+      isSuperLiker: isSuperLiker(history, candidate.id),
+      score: calculateScore(viewer, { candidate, age, distanceKm: 0, now }),
+    };
+    if (!canEnterDeck(upperBound) || !isEligible(viewer, history, candidate, now)) continue;
+
+    const position = decodePosition(getCurrentGeohash(candidate, now));
+    const distanceKm = getDistanceKm(viewer.position, position);
     const facts = { age, distanceKm: roundDistanceKm(distanceKm), badgeIds: candidate.badgeIds };
-    if (!isSuperLiker && facts.distanceKm > radiusKm) continue;
+    if (!upperBound.isSuperLiker && facts.distanceKm > radiusKm) continue;
     if (viewer.prefs.hard && listUnmetPreferences(viewer.prefs, facts).length > 0) continue;
 
-    const score = calculateScore(viewer, { candidate, age, distanceKm, now });
-    ranked.push({ candidate, isSuperLiker, score });
+    const ranked = {
+      ...upperBound,
+      score: calculateScore(viewer, { candidate, age, distanceKm, now }),
+    };
+    if (canEnterDeck(ranked)) deck = [...deck, ranked].sort(compareRank).slice(0, deckSize);
   }
-  return ranked.sort(compareRank);
+  return deck.map(({ candidate }) => candidate);
 }
 
 function isEligible(

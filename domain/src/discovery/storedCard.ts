@@ -85,3 +85,8 @@ export function deriveCardContent(sources: CardSources): CardContent {
     },
   };
 }
+
+export function applyEarnedLevels(card: CardContent, earnedLevels: EarnedLevels): CardContent {
+  const candidate = { ...card.candidate, earnedLevelSum: sumEarnedLevels(earnedLevels) };
+  return { ...card, earnedLevels, candidate };
+}

@@ -30,6 +30,9 @@ export interface MessagePreview {
 export interface Match {
   id: string;
   userIds: [string, string];
+  /** `userIds` again, as fields that a range query can use. */
+  firstUserId: string;
+  secondUserId: string;
   channelId: string;
   state: 'active' | 'unmatched';
   /** Members whose Matches list contains this match, and who can read this document. */

@@ -1,3 +1,4 @@
+import { applyEarnedLevels } from '@daylit/domain/discovery/storedCard';
 import {
   countReplies,
   evaluateActive,
@@ -13,55 +14,56 @@ import {
   type EarnedBadge,
   type EarnedBadgeType,
 } from '@daylit/domain/model/earnedBadges';
+import type { Match } from '@daylit/domain/model/matching';
 import type { User } from '@daylit/domain/model/user';
 import { chunk, isEqual, zip } from 'es-toolkit';
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import { readDocuments } from '../core/documents';
 import type { JobContext } from '../core/job';
 import { commitOptimistically, writeIfUnchanged } from '../core/optimisticCommit';
-import { readStoredCards } from '../discovery/memberCards';
-import { syncMemberIndexes } from '../discovery/syncMemberIndex';
-import { readRecentMatches, readRevocationEnds } from './badgeFacts';
+import { writeCard } from '../discovery/syncMemberIndex';
+import { readRevocationEnds } from './badgeFacts';
 import { listEarnedBadgeRefs } from './readEarnedBadges';
 
-/** Applies tonight to the badges of at most `MAX_IN_FILTER_VALUES` members. Safe to repeat. */
-export async function evaluateMembers(context: JobContext, users: User[]): Promise<void> {
-  const outdatedCardIds = await commitOptimistically(context, (batch) =>
-    writeBadges(context, batch, users),
-  );
-  if (outdatedCardIds.length > 0) await syncMemberIndexes(context, outdatedCardIds);
-}
-
-/** Returns the members whose card shows other levels, also if an interrupted run changed them. */
-async function writeBadges(context: JobContext, batch: WriteBatch, users: User[]) {
+/** Applies tonight to the badges and cards of up to `MAX_IN_FILTER_VALUES` members. Safe to repeat. */
+export function evaluateMembers(
+  context: JobContext,
+  users: User[],
+  recentMatches: readonly Match[],
+): Promise<void> {
   const { now } = context;
   const userIds = users.map((user) => user.id);
-  // Read before the reports, so that a simultaneous revocation fails the precondition.
-  const snapshots = await readDocuments(context, listEarnedBadgeRefs(context, userIds));
-  const [cardsById, matches, revocationEnds] = await Promise.all([
-    readStoredCards(context, userIds),
-    readRecentMatches(context, userIds, now),
-    readRevocationEnds(context, userIds),
-  ]);
+  const cardRefs = userIds.map((userId) => context.collections.cards.doc(userId));
 
-  const outdatedCardIds: string[] = [];
-  for (const [user, badgeSnapshots] of zip(users, chunk(snapshots, EARNED_BADGE_TYPES.length))) {
-    const card = cardsById.get(user.id);
-    // Only a deleted member has no card.
-    if (!card) continue;
-    const localDate = getLocalDate(now, user.timeZone);
-    const revocationEndsAt = revocationEnds[user.id] ?? 0;
-    const outcomes = {
-      active: evaluateActive(user.activeDates, localDate),
-      engaged: evaluateEngaged(countReplies(user.id, matches, now)),
-      respectful: evaluateRespectful({ ...user, revocationEndsAt }, localDate, now),
-    };
-    const badges = zip(EARNED_BADGE_TYPES, badgeSnapshots).map(([type, snapshot]) =>
-      writeBadge(batch, snapshot, { userId: user.id, type, outcome: outcomes[type], now }),
-    );
-    if (!isEqual(getEarnedLevels(badges), card.earnedLevels)) outdatedCardIds.push(user.id);
-  }
-  return outdatedCardIds;
+  return commitOptimistically(context, async (batch) => {
+    const [cardSnapshots, allBadgeSnapshots] = await Promise.all([
+      readDocuments(context, cardRefs),
+      readDocuments(context, listEarnedBadgeRefs(context, userIds)),
+    ]);
+    // Read after the badges, so that a simultaneous revocation fails their precondition.
+    const revocationEnds = await readRevocationEnds(context, userIds);
+
+    const members = zip(users, cardSnapshots, chunk(allBadgeSnapshots, EARNED_BADGE_TYPES.length));
+    for (const [user, snapshot, badgeSnapshots] of members) {
+      const card = snapshot.data();
+      // Only a deleted member has no card.
+      if (!card) continue;
+      const localDate = getLocalDate(now, user.timeZone);
+      const revocationEndsAt = revocationEnds[user.id] ?? 0;
+      const outcomes = {
+        active: evaluateActive(user.activeDates, localDate),
+        engaged: evaluateEngaged(countReplies(user.id, recentMatches, now)),
+        respectful: evaluateRespectful({ ...user, revocationEndsAt }, localDate, now),
+      };
+      const levels = getEarnedLevels(
+        zip(EARNED_BADGE_TYPES, badgeSnapshots).map(([type, badgeSnapshot]) =>
+          writeBadge(batch, badgeSnapshot, { userId: user.id, type, outcome: outcomes[type], now }),
+        ),
+      );
+      if (isEqual(levels, card.earnedLevels)) continue;
+      await writeCard(context, batch, { snapshot, content: applyEarnedLevels(card, levels) });
+    }
+  });
 }
 
 function writeBadge(

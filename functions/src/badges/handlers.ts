@@ -7,7 +7,7 @@ import { readRecentMatches, readRevocationEnds } from './badgeFacts';
 async function getBadgeProgress(context: MemberContext) {
   const { userId, now } = context;
   const [matches, revocationEnds] = await Promise.all([
-    readRecentMatches(context, [userId], now),
+    readRecentMatches(context, [userId, userId], now),
     readRevocationEnds(context, [userId]),
   ]);
   return {

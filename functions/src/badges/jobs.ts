@@ -1,14 +1,17 @@
+import type { Match } from '@daylit/domain/model/matching';
 import type { User } from '@daylit/domain/model/user';
 import { getUtcDate } from '@daylit/domain/time';
-import { chunk, retry } from 'es-toolkit';
+import { chunk, forEachAsync, retry } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { getCollection } from '../core/collections';
 import { iteratePages, MAX_IN_FILTER_VALUES } from '../core/documents';
 import type { JobContext, JobTable } from '../core/job';
+import { readRecentMatches } from './badgeFacts';
 import { evaluateMembers } from './evaluateMembers';
 
-const MEMBERS_PER_CHECKPOINT = 300;
+const MEMBERS_PER_CHECKPOINT = 1000;
+const CONCURRENT_GROUP_COUNT = 4;
 const GROUP_RETRY_COUNT = 2;
 
 /** `jobCheckpoints/recomputeEarnedBadges` */
@@ -31,19 +34,27 @@ async function recomputeEarnedBadges(context: JobContext): Promise<void> {
   const remainingUsers = isResuming ? allUsers.startAfter(checkpoint.lastUserId) : allUsers;
   for await (const snapshots of iteratePages(remainingUsers, MEMBERS_PER_CHECKPOINT)) {
     const users = snapshots.map((snapshot) => snapshot.data());
-    await Promise.all(
-      chunk(users, MAX_IN_FILTER_VALUES).map((group) => evaluateGroup(context, group)),
+    const lastUserId = snapshots.at(-1)?.id ?? '';
+    const matches = await readRecentMatches(
+      context,
+      [snapshots[0]?.id ?? '', lastUserId],
+      context.now,
     );
-    await checkpointRef.set({ date, lastUserId: snapshots.at(-1)?.id ?? null });
+    await forEachAsync(
+      chunk(users, MAX_IN_FILTER_VALUES),
+      (group) => evaluateGroup(context, group, matches),
+      { concurrency: CONCURRENT_GROUP_COUNT },
+    );
+    await checkpointRef.set({ date, lastUserId });
     if (!context.hasTimeLeft()) return;
   }
   await checkpointRef.set({ date, lastUserId: null });
 }
 
 /** A group that keeps failing holds its levels for the night, and does not stop later groups. */
-async function evaluateGroup(context: JobContext, users: User[]): Promise<void> {
+async function evaluateGroup(context: JobContext, users: User[], matches: Match[]): Promise<void> {
   try {
-    await retry(() => evaluateMembers(context, users), GROUP_RETRY_COUNT);
+    await retry(() => evaluateMembers(context, users, matches), GROUP_RETRY_COUNT);
   } catch (error) {
     logger.error(`Could not evaluate the earned badges of ${users.length} members`, error);
   }

@@ -1,8 +1,7 @@
 import type { Candidate } from '@daylit/domain/discovery/candidate';
-import { rankCandidates, type ViewerHistory } from '@daylit/domain/discovery/ranking';
+import { isSuperLiker, selectDeck, type ViewerHistory } from '@daylit/domain/discovery/ranking';
 import type { StoredCard } from '@daylit/domain/discovery/storedCard';
-import { DISCOVERY_LIMITS } from '@daylit/domain/limits/discovery';
-import { flatten, isEqual } from 'es-toolkit';
+import { compact, flatten, isEqual, uniq } from 'es-toolkit';
 import type { MemberContext } from '../core/context';
 import type { ParsedInput } from '../core/handlerTypes';
 import { readLikerCards } from './likeEviction';
@@ -11,95 +10,73 @@ import { readNearbyCandidates, type CandidatePage } from './nearbyCandidates';
 import { repairMemberIndex } from './syncMemberIndex';
 import { assertLivePhoto, readViewer, readViewerState } from './viewerState';
 
-/** Ranks every nearby index entry in memory, then reads one card per winner to verify it. */
+/**
+ * Ranks every nearby index entry in memory, then reads one card per winner to verify it. A stale
+ * entry is repaired and replaced by its card's values, and the deck is selected again.
+ */
 export async function getDeck(context: MemberContext, { excludedIds }: ParsedInput<'getDeck'>) {
-  const { now } = context;
   const viewer = await readViewer(context);
   const [{ ownCard, history }, pages] = await Promise.all([
     readViewerState(context, excludedIds),
     readNearbyCandidates(context, viewer),
   ]);
-  assertLivePhoto(ownCard, now);
+  assertLivePhoto(ownCard, context.now);
 
-  const indexed = flatten(pages.map((page) => page.candidates));
-  const queue = rankCandidates(viewer, history, indexed, now).map(({ candidate }) => candidate);
-  const [nearbyCards, distantCards] = await Promise.all([
-    readVerifiedCards(context, queue, pages),
-    readDistantSuperLikerCards(context, history, indexed),
-  ]);
+  let candidates = flatten(pages.map((page) => page.candidates));
+  const cardsById = await readDistantSuperLikerCards(context, history, candidates);
+  for (const card of cardsById.values()) candidates.push(card.candidate);
 
-  const activeCards = [...nearbyCards, ...distantCards].filter((card) => card.status === 'active');
-  const cardsById = new Map(activeCards.map((card) => [card.candidate.id, card]));
-  const verified = [...cardsById.values()].map((card) => card.candidate);
-  const winners = rankCandidates(viewer, history, verified, now).slice(
-    0,
-    DISCOVERY_LIMITS.deckSize,
-  );
-  const cards = winners.flatMap(({ candidate, isSuperLiker }) => {
-    const card = cardsById.get(candidate.id);
-    return card ? [createMemberCard(context, viewer, card, isSuperLiker)] : [];
-  });
-  return { cards: await Promise.all(cards) };
-}
+  for (;;) {
+    const winners = selectDeck(viewer, history, candidates, context.now);
+    const unreadIds = winners.map(({ id }) => id).filter((id) => !cardsById.has(id));
+    for (const [id, card] of await readStoredCards(context, unreadIds)) cardsById.set(id, card);
 
-/**
- * Reads cards from the head of `queue` until a full deck of them agrees with the index. A stale
- * entry is repaired, and its card is returned too, so that it is ranked by its true values.
- */
-async function readVerifiedCards(
-  context: MemberContext,
-  queue: readonly Candidate[],
-  pages: readonly CandidatePage[],
-): Promise<StoredCard[]> {
-  const cards: StoredCard[] = [];
-  let nextIndex = 0;
-  let missingCount: number = DISCOVERY_LIMITS.deckSize;
-  while (missingCount > 0 && nextIndex < queue.length) {
-    const entries = queue.slice(nextIndex, nextIndex + missingCount);
-    const cardsById = await readStoredCards(
-      context,
-      entries.map((entry) => entry.id),
+    const staleIds = uniq(
+      winners
+        .filter((winner) => !isCurrent(winner, cardsById.get(winner.id), pages))
+        .map(({ id }) => id),
     );
-    const staleEntries = entries.filter(
-      (entry) => !isEntryCurrent(entry, cardsById.get(entry.id), pages),
-    );
-    await Promise.all(
-      staleEntries.map((entry) => repairMemberIndex(context, entry.id, findPageIds(pages, entry))),
-    );
-    cards.push(...cardsById.values());
-    nextIndex += entries.length;
-    missingCount = staleEntries.length;
+    if (staleIds.length === 0) {
+      const cards = compact(winners.map(({ id }) => cardsById.get(id))).map((card) =>
+        createMemberCard(context, viewer, card, isSuperLiker(history, card.candidate.id)),
+      );
+      return { cards: await Promise.all(cards) };
+    }
+
+    await Promise.all(staleIds.map((id) => repairMemberIndex(context, id, findPageIds(pages, id))));
+    candidates = candidates.filter(({ id }) => !staleIds.includes(id));
+    for (const card of staleIds.map((id) => cardsById.get(id))) {
+      if (card?.status === 'active') candidates.push(card.candidate);
+    }
   }
-  return cards;
 }
 
-function isEntryCurrent(
-  entry: Candidate,
+function isCurrent(
+  winner: Candidate,
   card: StoredCard | undefined,
   pages: readonly CandidatePage[],
 ): boolean {
-  return (
-    card !== undefined &&
-    isEqual(card.candidate, entry) &&
-    findPageIds(pages, entry).every((pageId) => card.pageIds.includes(pageId))
-  );
+  if (!card || !isEqual(card.candidate, winner)) return false;
+  const sourcePage = pages.find((page) => page.candidates.includes(winner));
+  return sourcePage === undefined || card.pageIds.includes(sourcePage.pageId);
 }
 
-function findPageIds(pages: readonly CandidatePage[], entry: Candidate): string[] {
-  return pages.filter((page) => page.candidates.includes(entry)).map((page) => page.pageId);
+function findPageIds(pages: readonly CandidatePage[], userId: string): string[] {
+  return pages
+    .filter((page) => page.candidates.some(({ id }) => id === userId))
+    .map((page) => page.pageId);
 }
 
 /** Super likers are shown from any distance, so those outside the nearby pages are read by id. */
-async function readDistantSuperLikerCards(
+function readDistantSuperLikerCards(
   context: MemberContext,
   { receivedLikes, swipedIds, blockedIds }: ViewerHistory,
-  indexed: readonly Candidate[],
-): Promise<StoredCard[]> {
+  nearbyCandidates: readonly Candidate[],
+): Promise<Map<string, StoredCard>> {
   const likerIds = new Set<string>();
   for (const [likerId, { isSuper }] of receivedLikes) {
     if (isSuper && !swipedIds.has(likerId) && !blockedIds.has(likerId)) likerIds.add(likerId);
   }
-  for (const candidate of indexed) likerIds.delete(candidate.id);
-  const cardsById = await readLikerCards(context, [...likerIds]);
-  return [...cardsById.values()];
+  for (const candidate of nearbyCandidates) likerIds.delete(candidate.id);
+  return readLikerCards(context, [...likerIds]);
 }

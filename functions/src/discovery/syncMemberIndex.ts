@@ -9,7 +9,6 @@ import { isDiscoverable } from '@daylit/domain/discovery/visibility';
 import { difference, isEqual, union } from 'es-toolkit';
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { readDocuments } from '../core/documents';
 import { commitOptimistically, writeIfUnchanged } from '../core/optimisticCommit';
 import {
   allocatePageSlot,
@@ -19,25 +18,36 @@ import {
   writePageEntry,
 } from './indexPages';
 import { restoreEvictedLikes } from './likeEviction';
-import { readCardContents } from './readCardContents';
-
-interface Repair {
-  suspectPageIds: string[];
-}
+import { readCardContent } from './readCardContent';
 
 interface CardUpdate {
   snapshot: DocumentSnapshot<StoredCard>;
   /** Undefined for a deleted member. */
   content: CardContent | undefined;
-  repair: Repair | null;
+  repair?: { suspectPageIds: string[] };
 }
 
 /**
  * Derives a member's card and index entries from the source collections. Call it after every
  * change to their user document, fresh photos, earned badges, entitlement or boosts.
  */
-export function syncMemberIndex(context: ServerContext, userId: string): Promise<void> {
-  return syncMemberIndexes(context, [userId]);
+export async function syncMemberIndex(
+  context: ServerContext,
+  userId: string,
+  repair?: CardUpdate['repair'],
+): Promise<void> {
+  const { snapshot, content } = await commitOptimistically(context, async (batch) => {
+    const update = {
+      // Read before the sources, so that a call that saw older sources fails its precondition.
+      snapshot: await context.collections.cards.doc(userId).get(),
+      content: await readCardContent(context, userId),
+      repair,
+    };
+    await writeCard(context, batch, update);
+    return update;
+  });
+  const hasReturned = content && isDiscoverable(content, context.ports.clock.getTime());
+  if (snapshot.data()?.hasEvictedLikes && hasReturned) await restoreEvictedLikes(context, userId);
 }
 
 /** Also rewrites unchanged entries, and removes the member from `suspectPageIds` if misplaced. */
@@ -46,32 +56,10 @@ export function repairMemberIndex(
   userId: string,
   suspectPageIds: string[] = [],
 ): Promise<void> {
-  return syncMemberIndexes(context, [userId], { suspectPageIds });
+  return syncMemberIndex(context, userId, { suspectPageIds });
 }
 
-/** Synchronizes from 1 to `MAX_IN_FILTER_VALUES` members in one commit. */
-export async function syncMemberIndexes(
-  context: ServerContext,
-  userIds: readonly string[],
-  repair: Repair | null = null,
-): Promise<void> {
-  const cardRefs = userIds.map((userId) => context.collections.cards.doc(userId));
-  const returningCards = await commitOptimistically(context, async (batch) => {
-    // Read before the sources, so that a call that saw older sources fails its precondition.
-    const snapshots = await readDocuments(context, cardRefs);
-    const contents = await readCardContents(context, userIds);
-    for (const snapshot of snapshots) {
-      await writeCard(context, batch, { snapshot, content: contents.get(snapshot.id), repair });
-    }
-    return snapshots.filter((snapshot) => {
-      const content = snapshot.data()?.hasEvictedLikes && contents.get(snapshot.id);
-      return content && isDiscoverable(content, context.ports.clock.getTime());
-    });
-  });
-  for (const card of returningCards) await restoreEvictedLikes(context, card.id);
-}
-
-async function writeCard(context: ServerContext, batch: WriteBatch, update: CardUpdate) {
+export async function writeCard(context: ServerContext, batch: WriteBatch, update: CardUpdate) {
   const { snapshot, content, repair } = update;
   const previous = snapshot.data();
 
@@ -99,7 +87,7 @@ async function writeEntries(
 ): Promise<string[]> {
   if (!content) return [];
   const previous = snapshot.data();
-  const isEntryOutdated = repair !== null || !isEqual(previous?.candidate, content.candidate);
+  const isEntryOutdated = repair !== undefined || !isEqual(previous?.candidate, content.candidate);
   const entry = encodeIndexEntry(content.candidate);
 
   const pageIds: string[] = [];

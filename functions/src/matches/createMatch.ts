@@ -71,6 +71,8 @@ export function buildMatch(firstId: string, secondId: string, now: number): Matc
   return {
     id,
     userIds,
+    firstUserId: userIds[0],
+    secondUserId: userIds[1],
     channelId: id,
     state: 'active',
     listedFor: userIds,
