@@ -45,7 +45,7 @@ test('a new badge level is celebrated', async ({ server, openPhone }) => {
 
   await writeActiveLevel(2);
 
-  await expect(page.getByRole('dialog', { name: 'You earned Active, level 2' })).toContainText(
+  await expect(page.getByRole('dialog', { name: 'Active, level 2' })).toContainText(
     'Every game for free',
   );
 });

@@ -117,7 +117,8 @@ test("a match's album and a photo's date", async ({ server, openPhone }) => {
   await server.createMatch(sam, maya, { isAcknowledged: false });
   const page = await openPhone(sam);
   await getButton(page, 'Send message').click();
-  await getButton(page, /album/i).click();
+  await getButton(page, 'Chat options').click();
+  await getButton(page, 'Open album').click();
   await captureScreen(page, 'photos-album');
   await getButton(page, 'Album photo 3 of 7').click();
   await getButton(page, 'Next photo').click();

@@ -49,6 +49,6 @@ test('earned badges', async ({ server, openPhone }) => {
   await pressButton(page, 'Got it');
 
   await writeActiveLevel(2);
-  await expect(page.getByText('You earned Active, level 2')).toBeVisible();
+  await expect(page.getByText('Active, level 2')).toBeVisible();
   await captureScreen(page, 'settings-badge-celebration');
 });

@@ -23,8 +23,8 @@ export function LevelCelebration() {
       onClose={newLevel.dismissLevel}
       icon={icon}
       tone="gold"
-      title={`You earned ${label}, level ${newLevel.level}`}
-      message="It now shines on your card, and brings you:"
+      title={`${label}, level ${newLevel.level}`}
+      message="You’ve earned it. It shines on your card, and brings you:"
       actions={[{ label: 'Lovely', variant: 'gold', onPress: newLevel.dismissLevel }]}
     >
       <LevelBenefits level={newLevel.level} />

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { mapAsync } from 'es-toolkit';
 import { sortBy } from 'es-toolkit';
 
 type DeckButtonName = 'Like' | 'Pass' | 'Super like' | 'Rewind' | 'Filters';
@@ -36,13 +37,15 @@ export async function dragTopCard(page: Page, offsetX: number, offsetY = 0) {
 
 /** Creates members at increasing distances, so that equal profiles rank in the order given. */
 export function createRankedMembers(server, ...profiles: (string | object)[]) {
-  return Promise.all(
-    profiles.map((profile, index) =>
+  return mapAsync(
+    profiles,
+    (profile, index) =>
       server.createMember({
         position: { ...server.position, lat: server.position.lat + 0.02 * (index + 1) },
         ...(typeof profile === 'string' ? { name: profile } : profile),
       }),
-    ),
+    // They share an index page, and the emulator times out when many writers wait for one lock.
+    { concurrency: 3 },
   );
 }
 
