@@ -52,8 +52,7 @@ export interface Gallery {
 }
 
 export type PositionResult =
-  | { status: 'located'; lat: number; lng: number }
-  | { status: 'denied' | 'unavailable' };
+  { status: 'located'; lat: number; lng: number } | { status: 'denied' | 'unavailable' };
 
 export interface DeviceLocation {
   requestPermission(): Promise<PermissionResult>;

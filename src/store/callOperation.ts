@@ -4,10 +4,11 @@ import type {
   OperationOutput,
 } from '@daylit/domain/contract/operations';
 import { Refusal } from '@daylit/domain/refusal';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { sendRequest } from '../services/apiClient';
 import { createId } from '../utils/createId';
 import { serverTimeSampled } from './slices/clockSlice';
-import type { AppThunk, StoreServices } from './storeTypes';
+import type { StoreServices } from './storeTypes';
 
 /** Waits for the stored session, and stops one account's request from using another's token. */
 export async function requireSignedInUserId({ ports, userId }: StoreServices): Promise<string> {
@@ -22,7 +23,7 @@ export function callOperation<Name extends OperationName>(
   operation: Name,
   input: OperationInput<Name>,
   operationId = createId(),
-): AppThunk<Promise<OperationOutput<Name>>, unknown> {
+): ThunkAction<Promise<OperationOutput<Name>>, unknown, StoreServices, UnknownAction> {
   return async (dispatch, _getState, services) => {
     if (services.userId !== null) await requireSignedInUserId(services);
     const sentAt = Date.now();

@@ -13,9 +13,4 @@ export interface StoreServices {
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppDispatch = AppStore['dispatch'];
-export type AppThunk<Result = void, State = RootState> = ThunkAction<
-  Result,
-  State,
-  StoreServices,
-  UnknownAction
->;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreServices, UnknownAction>;

@@ -39,6 +39,7 @@ test('the Matches list and an ended conversation', async ({ server, openPhone })
 
   for (const name of ['Inês', 'Sol', 'Guilhermina']) await addMatch(server, sam, { name });
   await expect(getMatchEntry(page, 'Guilhermina')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'chat-matches-new');
   await pressButton(page, 'No thanks');
 

@@ -37,8 +37,9 @@ export function listActivities(message: Message, match: Pick<Match, 'userIds'>):
   return [start, { kind: 'answer', preview: answerPreview }];
 }
 
+/** Inclusive, because the message may already have been recorded as a reply to an earlier one. */
 export function isEarliestMessage(match: Match, message: Message): boolean {
-  return message.createdAt < (match.firstMessageAt[message.senderId] ?? Infinity);
+  return message.createdAt <= (match.firstMessageAt[message.senderId] ?? Infinity);
 }
 
 /** Every field is a minimum or a maximum, so neither repetition nor order changes the result. */

@@ -33,6 +33,17 @@ test.each([
   });
 });
 
+test('finds a reply whose event ran before those of both earlier messages', async () => {
+  const { sam, maya, storeText, runTrigger, readMatch } = await createChat();
+  const messageIds = [
+    await storeText(sam, 3000),
+    await storeText(sam, 1000),
+    await storeText(maya, 2000),
+  ];
+  for (const messageId of messageIds) await runTrigger(messageId);
+  expect((await readMatch()).firstReplyAt).toEqual({ [maya.id]: 2000, [sam.id]: 3000 });
+});
+
 test('loses no update when events run simultaneously', async () => {
   const { sam, maya, storeText, runTrigger, readMatch } = await createChat();
   const messageIds = await Promise.all(
