@@ -1,8 +1,10 @@
 import { toRefusalData } from '@daylit/domain/contract/callableErrors';
 import type { OperationInput, OperationName } from '@daylit/domain/contract/operations';
 import type { RefusalData } from '@daylit/domain/refusal';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { callOperation } from './callOperation';
+import type { StoreServices } from './storeTypes';
 
 interface OperationQuery {
   operation: OperationName;
@@ -11,8 +13,9 @@ interface OperationQuery {
 
 const queryOperation: BaseQueryFn<OperationQuery, unknown, RefusalData> = async (
   { operation, input },
-  { dispatch },
+  api,
 ) => {
+  const dispatch = api.dispatch as ThunkDispatch<unknown, StoreServices, UnknownAction>;
   try {
     return { data: await dispatch(callOperation(operation, input)) };
   } catch (error) {
