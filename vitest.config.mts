@@ -4,7 +4,7 @@ const EMULATOR_SETUP = ['test/support/startEmulators.ts'];
 
 export default defineConfig({
   test: {
-    maxWorkers: Number(process.env.DAYLIT_WORKERS ?? 1),
+    maxWorkers: Number(process.env.DAYLIT_WORKERS ?? 2),
     testTimeout: 120_000,
     hookTimeout: 120_000,
     silent: 'passed-only',
